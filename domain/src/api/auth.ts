@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { stationSchema } from '../catalogue';
+import { idSchema, instantSchema, nameSchema, textSchema } from '../fields';
+import { pinSchema } from '../pin';
+import { employeeSchema, roleSchema } from '../staff';
+
+/** Carries a bound till's credential, beside the employee's bearer token. */
+export const DEVICE_KEY_HEADER = 'x-device-key';
+
+/** The body of every reply that is not a success. A revoked device gets 403 with the code `deviceRevoked`. */
+export const apiErrorSchema = z.object({
+  code: z.string(),
+  error: z.string(),
+  details: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+});
+export type ApiErrorBody = z.infer<typeof apiErrorSchema>;
+
+export const passwordSchema = textSchema(200).min(10);
+
+/** `POST /auth/login` */
+export const loginRequestSchema = z.object({ employeeId: idSchema, password: textSchema(200).min(1) });
+export const loginReplySchema = z.object({
+  token: z.string(),
+  /** Using the token moves this forward. */
+  expiresAt: instantSchema,
+  role: roleSchema,
+  stationId: idSchema.nullable(),
+  employee: employeeSchema,
+  /** While true, the token is good only for `POST /auth/password` and `POST /auth/logout`. */
+  mustChangePassword: z.boolean(),
+});
+export type LoginReply = z.infer<typeof loginReplySchema>;
+
+/** `POST /auth/password` */
+export const changePasswordSchema = z.object({ currentPassword: loginRequestSchema.shape.password, newPassword: passwordSchema });
+
+/** `POST /auth/pin`, which answers with the employee. Replacing a PIN needs the password. */
+export const choosePinSchema = z.object({ pin: pinSchema, password: loginRequestSchema.shape.password.optional() });
+
+/** `POST /stations/bind`. An administrator who has no station yet sends `station` to create it. */
+export const bindRequestSchema = z.object({
+  deviceName: nameSchema,
+  station: stationSchema.pick({ name: true, currency: true, taxRate: true, timeZone: true }).optional(),
+});
+export type BindRequest = z.infer<typeof bindRequestSchema>;
+
+export const deviceSchema = z.object({ id: idSchema, name: nameSchema, receiptPrefix: z.string() });
+export type Device = z.infer<typeof deviceSchema>;
+
+export const bindReplySchema = z.object({ station: stationSchema, device: deviceSchema, deviceKey: z.string() });
+export type BindReply = z.infer<typeof bindReplySchema>;

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { nozzleMappingSchema, stationSchema } from '../catalogue';
+import { goodsReturnSchema, voidSchema } from '../counter/corrections';
+import { cashMovementSchema, shiftSchema } from '../counter/shift';
+import { instantSchema, noteSchema, uuidSchema } from '../fields';
+import { reviewItemSchema } from '../forecourt/review';
+import { topUpSchema } from '../loyalty/topUp';
+import { saleSchema } from '../sale/sale';
+import { actorSchema } from '../staff';
+
+/** A supervisor accepts a refused item at the station's loss. */
+const lossAcceptanceSchema = z.object({ itemId: uuidSchema, note: noteSchema, approvedBy: actorSchema, at: instantSchema });
+
+/** The controller's address and the nozzle mapping, which a station's tills share. */
+export const forecourtSetupSchema = stationSchema
+  .pick({ controllerHost: true, controllerPort: true, controllerTls: true })
+  .extend({ nozzles: z.array(nozzleMappingSchema).max(720), approvedBy: actorSchema });
+export type ForecourtSetup = z.infer<typeof forecourtSetupSchema>;
+
+const envelope = z.object({
+  /** The idempotency key. */
+  id: uuidSchema,
+  /** The version of the payload's format. */
+  version: z.literal(1),
+  /** The till's own gapless count, which orders items whatever its clock says. */
+  seq: z.int32().min(1),
+  /** An item that the server must have seen first. */
+  dependsOn: uuidSchema.nullable(),
+  createdAt: instantSchema,
+});
+
+const carrying = <Entity extends string, Payload extends z.ZodType>(entity: Entity, payload: Payload) =>
+  envelope.extend({ entity: z.literal(entity), payload });
+
+export const outboxItemSchema = z.discriminatedUnion('entity', [
+  carrying('sale', saleSchema),
+  carrying('shift', shiftSchema),
+  carrying('void', voidSchema),
+  carrying('return', goodsReturnSchema),
+  carrying('topUp', topUpSchema),
+  carrying('cashMovement', cashMovementSchema),
+  carrying('review', reviewItemSchema),
+  carrying('lossAcceptance', lossAcceptanceSchema),
+  carrying('forecourtSetup', forecourtSetupSchema),
+]);
+export type OutboxItem = z.infer<typeof outboxItemSchema>;
+export type OutboxEntity = OutboxItem['entity'];
+export type PayloadOf<Entity extends OutboxEntity> = Extract<OutboxItem, { entity: Entity }>['payload'];
+
+/** An item's entity and payload, without its envelope. */
+export type OutboxRecord = { [Entity in OutboxEntity]: { entity: Entity; payload: PayloadOf<Entity> } }[OutboxEntity];
+
+export const pushReplySchema = z.object({
+  /** The item's id. A captive portal also answers 200, but cannot echo it. */
+  id: uuidSchema,
+  /**
+   * The first revision of the customer's and the account's record that includes the item; null if it made no entry there.
+   * A repeated push gets the same reply. For a loss acceptance they are those of the accepted item.
+   */
+  customerRevision: z.int().nullable(),
+  accountRevision: z.int().nullable(),
+});
+export type PushReply = z.infer<typeof pushReplySchema>;
+
+/** `GET /sync/received`: the runs of this till's sequence numbers that the server has, accepted or disputed. */
+export const receivedSchema = z.object({ runs: z.array(z.object({ from: z.int(), to: z.int() })) });
+export type Received = z.infer<typeof receivedSchema>;

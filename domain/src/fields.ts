@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+/** Text that PostgreSQL can store: no NUL, and no half of a surrogate pair. */
+export const textSchema = (maxLength: number): z.ZodString =>
+  z
+    .string()
+    .max(maxLength)
+    .refine(text => !text.includes('\0') && !/\p{Surrogate}/u.test(text), 'Contains a character that cannot be stored');
+
+export const idSchema = textSchema(64).min(1);
+export const uuidSchema = z.guid();
+export const nameSchema = textSchema(120).min(1);
+export const noteSchema = textSchema(500);
+export const plateSchema = textSchema(20).min(1);
+
+/** A barcode, card code or coupon code. */
+export const codeSchema = textSchema(64).min(1);
+
+/** An ISO 8601 time in UTC. */
+export const instantSchema = z.iso.datetime();
+export type Instant = string;
