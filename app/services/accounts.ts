@@ -1,0 +1,9 @@
+import type { WithSelling } from './selling';
+
+export interface WithAccounts extends WithSelling {}
+
+export const tables: string[] = [];
+
+export function wire(deps: WithSelling): WithAccounts {
+  return deps;
+}

@@ -1,0 +1,9 @@
+import type { WithLoyalty } from './loyalty';
+
+export interface WithSelling extends WithLoyalty {}
+
+export const tables: string[] = [];
+
+export function wire(deps: WithLoyalty): WithSelling {
+  return deps;
+}

@@ -1,0 +1,74 @@
+import type { CustomerCard } from '@pumpside/domain/api/loyalty';
+import type { Account, Customer } from '@pumpside/domain/catalogue';
+import { dayIn } from '@pumpside/domain/days';
+import { centilitres, cents } from '@pumpside/domain/money';
+import type { Coupon } from '@pumpside/domain/promotions';
+import type { Reader, Transaction } from '@/shared/database/Database';
+import type { Core } from '@/shared/platform/Core';
+import { CacheRepository } from '../repositories/CacheRepository';
+import { OwnSpendingRepository } from '../repositories/OwnSpendingRepository';
+
+/** Customers, accounts and coupons from the cache, with this till's settled spending laid over them. Open sales are not counted. */
+export class CachedBalances {
+  constructor(private readonly deps: Pick<Core, 'clock'>) {}
+
+  async card(reader: Reader, customerId: string): Promise<CustomerCard | null> {
+    return this.cardOf(reader, await CacheRepository.customer(reader, customerId));
+  }
+
+  async cardByCode(reader: Reader, code: string): Promise<CustomerCard | null> {
+    return this.cardOf(reader, await CacheRepository.customerByCode(reader, code));
+  }
+
+  /** Its `usageDay` is today. */
+  async account(reader: Reader, id: string): Promise<Account | null> {
+    const account = await CacheRepository.account(reader, id);
+    return account && this.currentAccount(reader, account);
+  }
+
+  async coupon(reader: Reader, code: string): Promise<Coupon | null> {
+    const coupon = await CacheRepository.coupon(reader, code);
+    return coupon && this.currentCoupon(reader, coupon);
+  }
+
+  async couponsOf(reader: Reader, customerId: string): Promise<Coupon[]> {
+    return Promise.all((await CacheRepository.couponsOf(reader, customerId)).map(coupon => this.currentCoupon(reader, coupon)));
+  }
+
+  /** Stores what an online lookup returned. Read it back through this class. */
+  async remember(tx: Transaction, fresh: { customers?: Customer[]; accounts?: Account[]; coupons?: Coupon[] }): Promise<void> {
+    await CacheRepository.store(tx, {
+      customers: await this.withoutDoubt(tx, 'customer', fresh.customers),
+      accounts: await this.withoutDoubt(tx, 'account', fresh.accounts),
+      coupons: fresh.coupons,
+    });
+    await OwnSpendingRepository.dropIncluded(tx);
+  }
+
+  /** After a lost reply nobody knows whether a fresh balance includes the item, so the cached one stays until the next pull. */
+  private async withoutDoubt<Doc extends { id: string }>(reader: Reader, kind: 'customer' | 'account', docs: Doc[] = []): Promise<Doc[]> {
+    const own = await Promise.all(docs.map(doc => OwnSpendingRepository.of(reader, kind, doc.id)));
+    return docs.filter((_, index) => own[index]?.unconfirmed === 0);
+  }
+
+  private async cardOf(reader: Reader, customer: Customer | null): Promise<CustomerCard | null> {
+    if (!customer) return null;
+    const own = await OwnSpendingRepository.of(reader, 'customer', customer.id);
+    const accounts = await CacheRepository.accountsOf(reader, customer.id);
+    return {
+      customer: { ...customer, pointsBalance: customer.pointsBalance + own.amount },
+      accounts: await Promise.all(accounts.map(account => this.currentAccount(reader, account))),
+    };
+  }
+
+  private async currentAccount(reader: Reader, account: Account): Promise<Account> {
+    const today = dayIn(account.timeZone, this.deps.clock.now());
+    const own = await OwnSpendingRepository.of(reader, 'account', account.id, today);
+    const used = (account.usageDay === today ? account.volumeUsed : 0) + own.volume;
+    return { ...account, balance: cents(account.balance + own.amount), usageDay: today, volumeUsed: centilitres(Math.max(0, used)) };
+  }
+
+  private async currentCoupon(reader: Reader, coupon: Coupon): Promise<Coupon> {
+    return coupon.singleUse ? { ...coupon, ...(await OwnSpendingRepository.lastCouponUse(reader, coupon.code)) } : coupon;
+  }
+}
