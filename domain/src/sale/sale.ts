@@ -10,6 +10,8 @@ import { actorSchema } from '../staff';
 import { accountUseSchema, approvalCodeSchema, paymentSchema, payMethodSchema, refundSchema } from './payment';
 
 export const MAX_LINES = 200;
+/** Of payments, and of coupons tried. */
+export const MAX_ENTRIES = 20;
 /** 9,999.99 litres or 9,999 pieces. */
 export const MAX_LINE_QUANTITY = 999_999;
 
@@ -42,6 +44,7 @@ const fuelingSchema = z.object({
   /** The supervisor who typed the volume because the controller could not report it. */
   typedBy: actorSchema.nullable(),
 });
+export type Fueling = z.infer<typeof fuelingSchema>;
 
 const writeOffSchema = z.object({
   kind: z.enum(['driveOff', 'pumpTest', 'voidedFuel']),
@@ -75,16 +78,18 @@ export const saleSchema = totalsSchema.extend({
   customer: z.object({ initials: textSchema(8), tier: tierSchema, pointsBalance: z.int() }).nullable(),
   /** The rules of every tier that can match one of the lines. */
   rules: z.array(discountRuleSchema).max(2000),
-  coupons: z.array(couponSchema).max(20),
+  coupons: z.array(couponSchema).max(MAX_ENTRIES),
   pointsRequested: z.int().min(0),
   pricedAt: instantSchema,
-  /** The coupons that the sale uses up: those applied, and any whose loss was waived. */
-  couponCodes: z.array(codeSchema).max(20),
+  /** The coupons that the sale uses up: those that took something off, and any whose loss was waived. */
+  couponCodes: z.array(codeSchema).max(MAX_ENTRIES),
 
   fueling: fuelingSchema.nullable(),
   accountUse: accountUseSchema.nullable(),
-  payments: z.array(paymentSchema).max(20),
-  refunds: z.array(refundSchema).max(20),
+  payments: z.array(paymentSchema).max(MAX_ENTRIES),
+  /** The amount sent to the card terminal, stored until the cashier says how it went. */
+  pendingCard: amountSchema.nullable(),
+  refunds: z.array(refundSchema).max(MAX_ENTRIES),
   /** What the station gave up so that stopping early did not raise the bill. */
   waived: amountSchema,
   writeOff: writeOffSchema.nullable(),
