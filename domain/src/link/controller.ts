@@ -20,7 +20,7 @@ export const presetSchema = z.object({
 export type Preset = z.infer<typeof presetSchema>;
 
 /** How a delivery came about: on a preset, as a fill-up, or with no till's authorization. */
-const originSchema = z.enum(['prepaid', 'fillUp', 'unauthorized']);
+export const originSchema = z.enum(['prepaid', 'fillUp', 'unauthorized']);
 
 const report = z.object({
   nozzleId: idSchema,
@@ -47,7 +47,11 @@ export const withdrawalSchema = z.discriminatedUnion('outcome', [
 ]);
 export type Withdrawal = z.infer<typeof withdrawalSchema>;
 
-const ownerSchema = z.object({ id: idSchema, name: nameSchema, connected: z.boolean() });
+export const tillSchema = z.object({ id: idSchema, name: nameSchema });
+export type TillIdentity = z.infer<typeof tillSchema>;
+
+const ownerSchema = tillSchema.extend({ connected: z.boolean() });
+export type Owner = z.infer<typeof ownerSchema>;
 
 /** A delivery that no till has reported settled. */
 export const heldDeliverySchema = z.object({ delivery: deliverySchema, origin: originSchema, owner: ownerSchema.nullable() });
