@@ -51,6 +51,11 @@ export const nozzleNoSchema = z.int().min(1).max(6);
 /** A nozzle's id is its place, so the till, the bridge and the server agree on it without asking each other. */
 export const nozzleIdOf = (pumpNo: number, nozzleNo: number): string => `${pumpNo}-${nozzleNo}`;
 
+export function placeOf(nozzleId: string): { pumpNo: number; nozzleNo: number } {
+  const [pumpNo = 0, nozzleNo = 0] = nozzleId.split('-').map(Number);
+  return { pumpNo, nozzleNo };
+}
+
 export const nozzleMappingSchema = z.object({ id: idSchema, pumpNo: pumpNoSchema, nozzleNo: nozzleNoSchema, productId: idSchema });
 export type NozzleMapping = z.infer<typeof nozzleMappingSchema>;
 

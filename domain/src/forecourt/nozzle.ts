@@ -1,5 +1,5 @@
 import type { Delivery } from '../delivery';
-import type { ControllerEvent } from '../link/controller';
+import type { ControllerEvent, Withdrawal } from '../link/controller';
 import { centilitres, cents, type Centilitres, type Cents } from '../money';
 import type { Authorization } from '../sale/fuelEvents';
 
@@ -43,6 +43,11 @@ export function startRun(authorization: Authorization): NozzleRun {
 }
 
 export const occupiesPump = ({ state }: NozzleRun): boolean => state === 'authorized' || state === 'fueling' || state === 'error';
+
+/** A bridge that has forgotten an authorization it once echoed has lost its journal, and vouches for nothing. */
+export function nothingFlowed(run: NozzleRun, { outcome }: Withdrawal): boolean {
+  return outcome === 'nothingFlowed' || (outcome === 'neverSeen' && run.seq === 0);
+}
 
 /** Returns the same run for an event that is late, repeated or no longer matters. */
 export function reduceNozzle(run: NozzleRun, event: NozzleEvent): NozzleRun {

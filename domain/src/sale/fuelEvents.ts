@@ -15,9 +15,7 @@ export type Authorization = Pick<Fueling, 'authorizationId' | 'pumpNo' | 'nozzle
 export type Outcome = { delivery: Delivery } | { volume: Centilitres; typedBy: Actor } | null;
 
 export type FuelEvent =
-  | { type: 'authorized'; authorization: Authorization; nozzleId: string }
-  | { type: 'refused' }
-  | { type: 'finished'; outcome: Outcome; newId: () => string };
+  { type: 'authorized'; authorization: Authorization; nozzleId: string } | { type: 'finished'; outcome: Outcome; newId: () => string };
 
 /** An account dispense takes no money first: the account is charged for what flows. */
 export const isDispense = (sale: Sale): boolean => sale.accountUse !== null && sale.accountId === null;
@@ -35,14 +33,18 @@ export function reduceFuel(sale: Sale, event: FuelEvent): Sale {
         lines: replacing(sale, line, [{ ...line, nozzleId: event.nozzleId }]),
         fueling: { ...event.authorization, delivery: null, typedBy: null },
       };
-    case 'refused':
-      return repriced({ ...sale, state: 'draft', lines: replacing(sale, line, []), fueling: null, accountUse: null });
     case 'finished': {
       const filled = withOutcome(sale, line, event.outcome);
       if (line.presetValue === null) return filled.lines.length === 0 ? completed(filled) : unpaid(filled);
       return completed(withAccountVolume(isDispense(sale) ? charged(filled, event.newId) : squared(sale, line, filled, event.newId)));
     }
   }
+}
+
+/** What is left of an unpaid sale whose fuel has gone elsewhere: a draft. */
+export function withoutFuel(sale: Sale): Sale {
+  const lines = sale.lines.filter(({ kind }) => kind !== 'fuel');
+  return repriced({ ...sale, state: 'draft', settlement: null, lines, fueling: null, accountUse: null });
 }
 
 /** A new unpaid sale for fuel that has already flowed. */

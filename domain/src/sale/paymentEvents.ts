@@ -51,7 +51,7 @@ export function reducePayment(sale: Sale, event: PaymentEvent): Sale {
 
 export function checkReadyForMoney(sale: Sale): void {
   if (!isPayable(sale)) refuse('alreadyPaid');
-  if (sale.lines.length === 0) refuse('cartEmpty');
+  if (sale.lines.length === 0 && sale.payments.length === 0) refuse('cartEmpty');
   if (sale.pendingCard !== null) refuse('cardPending');
   if (refundsDue(sale).length > 0) refuse('refundFirst');
 }

@@ -35,6 +35,7 @@ export type SellingRefusal =
   | 'pumpBusy'
   | 'pumpOffline'
   | 'quantityTooHigh'
+  | 'readingDisagrees'
   | 'readingNeeded'
   | 'refundFirst'
   | 'reviewClosed'
