@@ -1,0 +1,7 @@
+import type { Registry } from '../Registry';
+
+declare module '@/shared/navigation/routes' {
+  interface Routes {}
+}
+
+export const loyalty: Registry = {};

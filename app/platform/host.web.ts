@@ -1,0 +1,21 @@
+import { CannotStart } from './CannotStart';
+
+/** A page that is being reloaded may hold its lock a moment longer. */
+const HANDOVER_MS = 1000;
+
+export const pageOrigin: string | null = location.origin;
+
+/** Only one tab can open the database. This one holds a lock for as long as it lives. */
+export function claimTill(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    if (!isSecureContext) throw new CannotStart('insecurePage');
+    navigator.locks
+      .request('pumpside-till', { signal: AbortSignal.timeout(HANDOVER_MS) }, () => new Promise(() => resolve()))
+      .catch((error: Error) => reject(error.name === 'TimeoutError' ? new CannotStart('openElsewhere') : error));
+  });
+}
+
+/** A page cannot learn its subnet without asking an outside service. */
+export async function discoveryHosts(): Promise<string[]> {
+  return ['127.0.0.1'];
+}

@@ -1,0 +1,30 @@
+import axios from 'axios';
+import { logger } from 'react-native-logs';
+import { v7 as uuid } from 'uuid';
+import { systemClock } from '@/shared/platform/Clock';
+import type { Log, Platform } from '@/shared/platform/Platform';
+import { documents } from './documents';
+import { claimTill, discoveryHosts, pageOrigin } from './host';
+import { network } from './network';
+import { secrets } from './secrets';
+import { openSqlite } from './sqlite';
+
+const log: Log = logger.createLogger({ severity: 'info' });
+
+export async function openPlatform(): Promise<Platform> {
+  await claimTill();
+  return {
+    sqlite: await openSqlite(),
+    secrets,
+    clock: systemClock,
+    // Ids that rise with time keep inserts at the end of an index, here and on the server.
+    newId: () => uuid(),
+    http: axios.create(),
+    openSocket: url => new WebSocket(url),
+    network,
+    discoveryHosts,
+    documents,
+    log,
+    suggestedServerUrl: process.env.EXPO_PUBLIC_SERVER_URL || pageOrigin,
+  };
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLayout } from '@/shared/hooks/useLayout';
+import { Column } from './Stack';
+
+/** Puts content over a keypad, or beside it when the window is too short for both. */
+export function BesideKeypad({ keypad, children }: { keypad: ReactNode; children: ReactNode }): ReactNode {
+  const { short } = useLayout();
+  return (
+    <Column gap={short ? 'md' : 'sm'} style={short && styles.sideBySide}>
+      <Column gap="sm" grow={short} justify="center">
+        {children}
+      </Column>
+      <Column grow={short}>{keypad}</Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' } });

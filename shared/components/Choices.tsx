@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space } from '@/shared/theme/tokens';
+import { Chip, type ChipFace } from './Chip';
+
+export interface Option<Value> extends ChipFace {
+  value: Value;
+}
+
+export interface ChoicesProps<Value> {
+  /** Names the group for a screen reader. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: NoInfer<Value> | null | undefined;
+  onChange(value: NoInfer<Value>): void;
+  /** `segments` share one row equally, `wrap` flows onto more rows, and `scroll` stays on one. */
+  layout?: 'segments' | 'wrap' | 'scroll';
+}
+
+export function Choices<Value>({ label, options, value: chosen, onChange, layout = 'segments' }: ChoicesProps<Value>): ReactNode {
+  const group = (
+    <View role="radiogroup" aria-label={label} style={[styles.group, layout === 'wrap' && styles.wrap]}>
+      {options.map(({ value, ...face }) => (
+        <Chip
+          key={String(value)}
+          role="radio"
+          selected={value === chosen}
+          onPress={() => onChange(value)}
+          style={layout === 'segments' && styles.segment}
+          {...face}
+        />
+      ))}
+    </View>
+  );
+  if (layout !== 'scroll') return group;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroll}>
+      {group}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', gap: space.sm },
+  wrap: { flexWrap: 'wrap' },
+  segment: { flex: 1 },
+  scroll: { flexGrow: 0, flexShrink: 0 },
+});
