@@ -15,6 +15,12 @@ export const apiErrorSchema = z.object({
 });
 export type ApiErrorBody = z.infer<typeof apiErrorSchema>;
 
+/** The reply of a route that has nothing to tell. A captive portal cannot give it. */
+export const doneSchema = z.object({ done: z.literal(true) });
+
+/** `GET /health` and `GET /ready` */
+export const healthSchema = z.object({ service: z.literal('pumpside'), status: z.literal('ok') });
+
 export const passwordSchema = textSchema(200).min(10);
 
 /** `POST /auth/login` */
@@ -26,6 +32,7 @@ export const loginReplySchema = z.object({
   role: roleSchema,
   stationId: idSchema.nullable(),
   employee: employeeSchema,
+  station: stationSchema.nullable(),
   /** While true, the token is good only for `POST /auth/password` and `POST /auth/logout`. */
   mustChangePassword: z.boolean(),
 });
@@ -37,10 +44,22 @@ export const changePasswordSchema = z.object({ currentPassword: loginRequestSche
 /** `POST /auth/pin`, which answers with the employee. Replacing a PIN needs the password. */
 export const choosePinSchema = z.object({ pin: pinSchema, password: loginRequestSchema.shape.password.optional() });
 
+function isTimeZone(name: string): boolean {
+  try {
+    // PostgreSQL would read an offset such as +01:00 with the opposite sign.
+    return /^[a-z]/i.test(new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone);
+  } catch {
+    return false;
+  }
+}
+
+/** The name of an IANA time zone, such as Europe/Dublin. */
+export const timeZoneSchema = stationSchema.shape.timeZone.refine(isTimeZone, 'Not a time zone');
+
 /** `POST /stations/bind`. An administrator who has no station yet sends `station` to create it. */
 export const bindRequestSchema = z.object({
   deviceName: nameSchema,
-  station: stationSchema.pick({ name: true, currency: true, taxRate: true, timeZone: true }).optional(),
+  station: stationSchema.pick({ name: true, currency: true, taxRate: true }).extend({ timeZone: timeZoneSchema }).optional(),
 });
 export type BindRequest = z.infer<typeof bindRequestSchema>;
 

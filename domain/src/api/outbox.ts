@@ -65,3 +65,22 @@ export type PushReply = z.infer<typeof pushReplySchema>;
 /** `GET /sync/received`: the runs of this till's sequence numbers that the server has, accepted or disputed. */
 export const receivedSchema = z.object({ runs: z.array(z.object({ from: z.int(), to: z.int() })) });
 export type Received = z.infer<typeof receivedSchema>;
+
+/** Why the server marks an item that it has accepted. The comments name each flag's details. */
+export const flagKindSchema = z.enum([
+  'unknownTerms', // terms: a list of price, taxRate, rule, coupon, customer, tier, account and operator, with commas between
+  'accountOverdrawn', // over, in cents
+  'pointsOverdrawn', // over, in points
+  'dailyLimitExceeded', // over, in centilitres
+  'productNotAllowed',
+  'customerBlocked',
+  'accountBlocked',
+  'pumpDisagrees', // pumpAmount, amount, pumpVolume, volume
+  'deliveryPaidTwice', // otherSaleId
+  'approverRemoved', // name
+  'acceptedAtLoss', // code, of the refusal that a supervisor overruled
+  'wrongClock', // tillTime
+  'receiptGap', // from, to
+  'receiptReused', // receiptNumber
+]);
+export type FlagKind = z.infer<typeof flagKindSchema>;

@@ -1,0 +1,63 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { authRoutes } from './auth/routes';
+import { cardRoutes } from './cards/routes';
+import { guardRoutes } from './http/access';
+import { handleErrors, notFound } from './http/errors';
+import { healthRoutes } from './http/health';
+import { describeApi } from './http/openApi';
+import type { Routes, ServerDeps } from './http/routes';
+import { CONTENT_SECURITY_POLICY, serveWebTill } from './http/webTill';
+import { managementRoutes } from './management/routes';
+import { officeRoutes } from './office/routes';
+import { pullRoutes } from './pull/routes';
+import { bindingRoutes } from './stations/bindingRoutes';
+import { limitRequests } from './throttle/rateLimit';
+
+const FEATURES = [healthRoutes, authRoutes, bindingRoutes, pullRoutes, cardRoutes, managementRoutes, officeRoutes];
+
+const api: Routes = async (app, { db, settings }) => {
+  guardRoutes(app, db);
+  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+  await limitRequests(app, { db, settings });
+  await describeApi(app);
+  for (const routes of FEATURES) await app.register(routes, { db, settings });
+};
+
+/** The caller listens, and closes the database after the server. Logs go to standard output unless a stream is given. */
+export async function buildServer({ db, settings }: ServerDeps, logStream?: { write(line: string): void }): Promise<FastifyInstance> {
+  const app = Fastify({
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    bodyLimit: 1024 * 1024,
+    requestTimeout: 120_000,
+    routerOptions: { maxParamLength: 1000 },
+    logController: new LogController({ disableRequestLogging: true }),
+    logger: { level: settings.LOG_LEVEL, stream: logStream },
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.decorate('routeAccess', new Map());
+  handleErrors(app);
+
+  // The route and not the URL, which can hold a card code or a customer's name.
+  app.addHook('onResponse', async ({ log, method, routeOptions, ip, caller }, { statusCode, elapsedTime }) => {
+    const who = { ip, employee: caller?.employee.id, device: caller?.device?.id };
+    log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime), ...who }, 'request');
+  });
+
+  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY } });
+  await app.register(cors, { origin: settings.CORS_ORIGINS, methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'], maxAge: 86_400 });
+  // The quickest level already shrinks a first pull sixfold, and a pull with nothing new is not worth the time.
+  await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1 }, threshold: 8192, globalDecompression: false });
+  await app.register(api, { db, settings });
+  if (settings.WEB_DIR) await serveWebTill(app, settings.WEB_DIR);
+
+  app.setNotFoundHandler((request, reply) => {
+    if (settings.WEB_DIR && request.method === 'GET' && request.headers.accept?.includes('text/html')) return reply.sendFile('index.html');
+    throw notFound();
+  });
+  return app;
+}
