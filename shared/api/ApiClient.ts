@@ -9,8 +9,6 @@ import { ApiError, ServerUnreachable } from './errors';
 /** A silent server counts as offline this soon, although its request waits longer. */
 const SILENCE_MS = 3500;
 const TIMEOUT_MS = 15_000;
-/** For a request that a cashier waits on and that has an offline rule to fall back to. */
-export const COUNTER_TIMEOUT_MS = 3000;
 
 export interface Access {
   serverUrl: string | null;
@@ -42,6 +40,11 @@ export class ApiClient {
     private readonly http: AxiosInstance,
     private readonly clock: Clock
   ) {}
+
+  /** For a request that a cashier waits on and that has an offline rule to fall back to. */
+  get counterTimeoutMs(): number {
+    return this.connection.getState().online ? 3000 : 1000;
+  }
 
   /** Rejects with `ApiError` or `ServerUnreachable`. `access` overrides the stored one, as signing in needs. */
   async request<Reply>(request: ApiRequest<Reply>, access: Access = this.access.getState()): Promise<Reply> {

@@ -1,7 +1,5 @@
+import { SyncScreen } from '@/features/sync/screens/SyncScreen';
+import { SyncTabBadge } from '@/features/sync/screens/SyncTabBadge';
 import type { Registry } from '../Registry';
 
-declare module '@/shared/navigation/routes' {
-  interface Routes {}
-}
-
-export const sync: Registry = {};
+export const sync: Registry = { tabs: { Sync: { screen: SyncScreen, badge: SyncTabBadge } } };

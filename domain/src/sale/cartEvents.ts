@@ -1,6 +1,6 @@
 import type { Customer } from '../catalogue';
 import type { Instant } from '../fields';
-import { quantity, type Quantity, type UnitPrice } from '../money';
+import { pieces, quantity, type Quantity, type UnitPrice } from '../money';
 import type { Coupon, DiscountRule } from '../promotions';
 import { Refusal } from '../refusal';
 import { netPaid, refundsDue } from './balance';
@@ -11,6 +11,7 @@ import { fuelLineOf, MAX_ENTRIES, MAX_LINE_QUANTITY, MAX_LINES, type Sale, type 
 export type CartEvent =
   | { type: 'lineAdded'; line: SaleLine }
   | { type: 'quantityChanged'; lineId: string; quantity: Quantity }
+  | { type: 'quantityStepped'; lineId: string; by: 1 | -1 }
   | { type: 'lineRemoved'; lineId: string }
   | { type: 'customerAttached'; customer: Pick<Customer, 'id' | 'initials' | 'tier' | 'pointsBalance' | 'blocked'> }
   | { type: 'customerDetached' }
@@ -37,6 +38,10 @@ function changeBy(sale: Sale, event: CartEvent): Partial<Sale> {
       return { lines: withLine(sale, event.line) };
     case 'quantityChanged':
       return { lines: withQuantity(sale, event.lineId, event.quantity) };
+    case 'quantityStepped': {
+      const had = sale.lines.find(line => line.id === event.lineId)?.quantity ?? 0;
+      return { lines: withQuantity(sale, event.lineId, quantity(had + pieces(event.by))) };
+    }
     case 'lineRemoved':
       if (sale.fueling && fuelLineOf(sale)?.id === event.lineId) refuse('fuelFinal');
       return { lines: sale.lines.filter(line => line.id !== event.lineId) };

@@ -16,7 +16,7 @@ export type PaymentEvent =
   | { type: 'writtenOff'; writeOff: Omit<WriteOff, 'amount'> };
 
 /** Change of 1,000.00 or more is a slip of the finger, or a barcode scanned into the field. */
-const MAX_CHANGE = 99_999;
+export const MAX_CHANGE = 99_999;
 
 /** Moves money to or from a sale. */
 export function reducePayment(sale: Sale, event: PaymentEvent): Sale {
@@ -62,7 +62,8 @@ function checkAmount(sale: Sale, amount: Cents): void {
   if (sale.payments.length + (amount < outstanding(sale) ? 2 : 1) > MAX_ENTRIES) refuse('tooManyPayments');
 }
 
-const checkedCode = (code: string | null): string => approvalCodeSchema.safeParse(code?.trim()).data ?? refuse('approvalCodeInvalid');
+export const checkedCode = (code: string | null): string =>
+  approvalCodeSchema.safeParse(code?.trim()).data ?? refuse('approvalCodeInvalid');
 
 function withPayment(sale: Sale, payment: Payment): Sale {
   if (payment.method === 'card') {
@@ -77,10 +78,12 @@ function withPayment(sale: Sale, payment: Payment): Sale {
   return withPayments(sale, [...sale.payments, payment]);
 }
 
+export const isPrepaid = (sale: Sale): boolean => sale.fueling !== null && Boolean(fuelLineOf(sale)?.presetValue);
+
 /** Cash is handed straight back and an account was never charged, but a card was: it gets a refund. */
 function undone(sale: Sale, newId: () => string): Sale {
   if (!isPayable(sale)) refuse('alreadyPaid');
-  if (sale.fueling && fuelLineOf(sale)?.presetValue) refuse('prepaymentFinal');
+  if (isPrepaid(sale)) refuse('prepaymentFinal');
   const kept = withPayments(
     { ...sale, accountUse: null },
     sale.payments.filter(({ method }) => method === 'card')

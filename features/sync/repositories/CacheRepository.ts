@@ -88,6 +88,11 @@ export const CacheRepository = {
   couponsOf: (reader: Reader, customerId: string): Promise<Coupon[]> =>
     reader.docs('SELECT doc FROM coupon WHERE customer_id = ?', customerId),
 
+  /** A stale record's revision may be from before a restore, so it reads as older than any other. */
+  withRevision<Doc>(reader: Reader, table: 'customer' | 'account', id: string): Promise<Doc | null> {
+    return reader.doc(`SELECT json_set(doc, '$.revision', iif(stale, -1, revision)) AS doc FROM ${table} WHERE id = ?`, id);
+  },
+
   /** A card number wins over a phone number with the same digits. */
   async customerByCode(reader: Reader, code: string): Promise<Customer | null> {
     return (

@@ -64,6 +64,11 @@ export const OutboxRepository = {
     return (await select(reader, 'WHERE subject_id = ? AND entity = ? ORDER BY seq DESC LIMIT 1', subjectId, entity))[0] ?? null;
   },
 
+  async isDecided(reader: Reader, { item, subjectId }: QueuedItem): Promise<boolean> {
+    const decision = `SELECT 1 FROM outbox WHERE subject_id = ? AND entity IN ('void', 'lossAcceptance') AND depends_on = ?`;
+    return (await reader.first(decision, subjectId, item.id)) !== null;
+  },
+
   /** Oldest first. */
   inState(reader: Reader, state: SyncState, afterSeq: number, limit: number): Promise<QueuedItem[]> {
     return select(reader, 'WHERE state = ? AND seq > ? ORDER BY seq LIMIT ?', state, afterSeq, limit);

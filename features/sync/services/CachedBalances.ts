@@ -38,17 +38,25 @@ export class CachedBalances {
   /** Stores what an online lookup returned. Read it back through this class. */
   async remember(tx: Transaction, fresh: { customers?: Customer[]; accounts?: Account[]; coupons?: Coupon[] }): Promise<void> {
     await CacheRepository.store(tx, {
-      customers: await this.withoutDoubt(tx, 'customer', fresh.customers),
-      accounts: await this.withoutDoubt(tx, 'account', fresh.accounts),
+      customers: await Promise.all(fresh.customers?.map(doc => this.trusted(tx, 'customer', doc, ['pointsBalance', 'revision'])) ?? []),
+      accounts: await Promise.all(
+        fresh.accounts?.map(doc => this.trusted(tx, 'account', doc, ['balance', 'volumeUsed', 'usageDay', 'revision'])) ?? []
+      ),
       coupons: fresh.coupons,
     });
     await OwnSpendingRepository.dropIncluded(tx);
   }
 
-  /** After a lost reply nobody knows whether a fresh balance includes the item, so the cached one stays until the next pull. */
-  private async withoutDoubt<Doc extends { id: string }>(reader: Reader, kind: 'customer' | 'account', docs: Doc[] = []): Promise<Doc[]> {
-    const own = await Promise.all(docs.map(doc => OwnSpendingRepository.of(reader, kind, doc.id)));
-    return docs.filter((_, index) => own[index]?.unconfirmed === 0);
+  /** After a lost reply nobody knows whether fresh figures include the item, so the cached ones stay until the next pull. */
+  private async trusted<Doc extends Customer | Account>(
+    reader: Reader,
+    kind: 'customer' | 'account',
+    fresh: Doc,
+    figures: (keyof Doc)[]
+  ): Promise<Doc> {
+    const { unconfirmed } = await OwnSpendingRepository.of(reader, kind, fresh.id);
+    const cached = unconfirmed > 0 ? await CacheRepository.withRevision<Doc>(reader, kind, fresh.id) : null;
+    return cached ? { ...fresh, ...Object.fromEntries(figures.map(name => [name, cached[name]])) } : fresh;
   }
 
   private async cardOf(reader: Reader, customer: Customer | null): Promise<CustomerCard | null> {

@@ -10,8 +10,8 @@ import { OwnSpendingRepository } from '../repositories/OwnSpendingRepository';
 export type NewOutboxItem = OutboxRecord & {
   /** The id of the record that the item is about. For a void or a return it is the sale's. */
   subjectId: string;
-  /** The item waits for the latest one of this entity about the same subject. */
-  after?: OutboxEntity;
+  /** The item waits for this one, or for the latest one of this entity about the same subject. */
+  after?: OutboxEntity | { id: string };
   spending?: Spending;
 };
 
@@ -29,8 +29,8 @@ export class Outbox {
 
   /** Queues a record in the transaction that stores it, and resolves with the item's id. */
   async add(tx: Transaction, { after, spending, ...record }: NewOutboxItem): Promise<string> {
-    const earlier = after ? await OutboxRepository.latestAbout(tx, after, record.subjectId) : null;
-    const item = { ...record, id: this.deps.newId(), createdAt: this.deps.clock.now(), dependsOn: earlier?.item.id ?? null };
+    const earlier = typeof after === 'string' ? (await OutboxRepository.latestAbout(tx, after, record.subjectId))?.item : after;
+    const item = { ...record, id: this.deps.newId(), createdAt: this.deps.clock.now(), dependsOn: earlier?.id ?? null };
     await OutboxRepository.add(tx, item);
     if (spending) await OwnSpendingRepository.add(tx, item.id, spending, item.createdAt);
     tx.onCommit(() => {

@@ -4,10 +4,9 @@ import type { Core } from '@/shared/platform/Core';
 import { OutboxRepository, type QueuedItem } from '../repositories/OutboxRepository';
 import { OwnSpendingRepository } from '../repositories/OwnSpendingRepository';
 import { itemsOnServer } from '../repositories/syncValues';
-import { backoffMs } from './backoff';
+import { backoffMs, MAX_ATTEMPTS } from '../backoff';
 import type { Outbox } from './Outbox';
 
-export const MAX_ATTEMPTS = 5;
 /** Answers are stored a batch at a time. Losing some to a crash only sends their items again. */
 const BATCH = 50;
 

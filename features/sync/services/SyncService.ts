@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Access } from '@/shared/api/ApiClient';
 import type { Cancel } from '@/shared/platform/Clock';
 import type { Core } from '@/shared/platform/Core';
-import { backoffMs } from './backoff';
+import { backoffMs } from '../backoff';
 import type { CataloguePuller } from './CataloguePuller';
 import type { Outbox } from './Outbox';
 import type { OutboxPusher } from './OutboxPusher';
