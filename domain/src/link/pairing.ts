@@ -6,7 +6,7 @@ import { tillSchema } from './controller';
 
 export const PROTOCOL = 'pumpside-link';
 export const VERSION = 1;
-export const DEFAULT_PORT = 7410;
+export const DEFAULT_PORT = 7070;
 
 /** WebSocket close codes. */
 export const CLOSE = { malformed: 4000, keyRefused: 4001, versionRefused: 4002, replaced: 4003 } as const;
