@@ -1,9 +1,29 @@
+import { BridgeController } from '@/features/controller/services/BridgeController';
+import { BridgeLink } from '@/features/controller/services/BridgeLink';
+import type { FuelController } from '@/features/controller/services/FuelController';
+import { NetworkPrinters } from '@/features/controller/services/NetworkPrinters';
+import { PricePublisher } from '@/features/controller/services/PricePublisher';
+import { StationKeyService } from '@/features/controller/services/StationKeyService';
 import type { WithSession } from './session';
 
-export interface WithController extends WithSession {}
+export interface WithController extends WithSession {
+  controller: FuelController;
+  stationKey: StationKeyService;
+  bridgeLink: BridgeLink;
+  pricePublisher: PricePublisher;
+  networkPrinters: NetworkPrinters;
+}
 
 export const tables: string[] = [];
 
-export function wire(deps: WithSession): WithController {
-  return deps;
+/** An entry point may hand in another way to reach the pumps. */
+export function wire(base: WithSession & { controller?: FuelController }): WithController {
+  const stationKey = new StationKeyService(base);
+  const deps = { ...base, stationKey, bridgeLink: new BridgeLink({ ...base, stationKey }) };
+  return {
+    ...deps,
+    controller: base.controller ?? new BridgeController(deps),
+    pricePublisher: new PricePublisher(deps),
+    networkPrinters: new NetworkPrinters(deps),
+  };
 }
