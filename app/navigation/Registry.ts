@@ -29,6 +29,6 @@ export interface Registry {
   topBarActions?: ComponentType[];
   /** On every top bar of a bound till, also locked or signed out, and over every sheet. It is rendered outside any screen too. */
   stopAll?: ComponentType;
-  /** Mounted beside the navigator, under the lock, for as long as the device is bound. */
+  /** Mounted beside the navigator, under the lock, for as long as the till can sell. */
   overlays?: ComponentType[];
 }

@@ -1,13 +1,16 @@
 import { parseDecimal } from '@pumpside/domain/decimal';
 import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { BesideKeypad } from './BesideKeypad';
 import { Button } from './Button';
-import { Keypad, type KeypadKey } from './Keypad';
+import { Keypad } from './Keypad';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-const TYPEABLE = /^\d{0,7}(\.\d{0,2})?$/;
+/** A scanner types a barcode and then Enter, which must not confirm a payment. */
+const TOO_MANY_DIGITS = /\d{8}/;
+const LONGEST = 12;
 
 interface Props {
   /** What a screen reader calls the figure. */
@@ -21,31 +24,32 @@ interface Props {
   error?: string | null;
   /** Buttons that set the whole figure. The next digit starts a new one. */
   quick?: readonly { label: string; value: string }[];
+  /** A button under the keypad, or under the figure when the window is short. */
+  action?: ReactNode;
   /** Shown over the figure, and beside the keypad when the window is short. */
   children?: ReactNode;
 }
 
-export function AmountEntry({ label, value, onChange, onSubmit, unit = 'money', hint, error, quick, children }: Props): ReactNode {
+export function AmountEntry({ label, value, onChange, onSubmit, unit = 'money', hint, error, quick, action, children }: Props): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
   const keyed = useRef<string | null>(null);
-  const overflowed = useRef(false);
-  const decimal = unit !== 'count';
+  const places = unit === 'count' ? 0 : 2;
+  // Dropping an odd key would turn 1,234 or -5 into another amount, so such text is kept, shown as typed, and refused.
+  const figure = value === '' ? 0 : TOO_MANY_DIGITS.test(value) ? null : parseDecimal(value, places);
+  const problem = error || (figure === null && t('invalid.number', { example: format.typed(20 * 10 ** places, places) }));
 
-  const press = (key: KeypadKey): void => {
+  const press = (key: string): void => {
     const before = keyed.current === value ? value : '';
     const next = key === 'Backspace' ? before.slice(0, -1) : (before + key).replace(/^0(?=\d)/, '').replace(/^\./, '0.');
-    overflowed.current = !TYPEABLE.test(next);
-    if (!overflowed.current) onChange((keyed.current = next));
-  };
-  // A scanner types more digits than any amount has, and then Enter. That must not confirm a payment.
-  const submit = (): void => {
-    if (overflowed.current) onChange('');
-    else onSubmit?.();
-    overflowed.current = false;
+    onChange((keyed.current = next.slice(0, LONGEST)));
   };
 
   return (
-    <BesideKeypad keypad={<Keypad decimal={decimal} onKey={press} onSubmit={submit} />}>
+    <BesideKeypad
+      action={action}
+      keypad={<Keypad decimal={places > 0} onKey={press} onOtherCharacter={press} onSubmit={figure === null ? undefined : onSubmit} />}
+    >
       {children}
       <Column gap="none">
         <Text
@@ -55,12 +59,13 @@ export function AmountEntry({ label, value, onChange, onSubmit, unit = 'money', 
           variant="display"
           align="center"
           muted={value === ''}
+          tone={figure === null ? 'danger' : undefined}
           numberOfLines={1}
         >
-          {format[unit](parseDecimal(value, decimal ? 2 : 0) ?? 0)}
+          {figure === null ? value.replace('.', format.decimalMark) : format[unit](figure)}
         </Text>
-        <Text role={error ? 'alert' : undefined} variant="small" align="center" tone={error ? 'danger' : 'neutral'}>
-          {error || hint || ' '}
+        <Text role={problem ? 'alert' : undefined} variant="small" align="center" tone={problem ? 'danger' : 'neutral'}>
+          {problem || hint || ' '}
         </Text>
       </Column>
       {quick && (

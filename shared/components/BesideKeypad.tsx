@@ -4,14 +4,18 @@ import { useLayout } from '@/shared/hooks/useLayout';
 import { Column } from './Stack';
 
 /** Puts content over a keypad, or beside it when the window is too short for both. */
-export function BesideKeypad({ keypad, children }: { keypad: ReactNode; children: ReactNode }): ReactNode {
+export function BesideKeypad({ keypad, action, children }: { keypad: ReactNode; action?: ReactNode; children: ReactNode }): ReactNode {
   const { short } = useLayout();
   return (
     <Column gap={short ? 'md' : 'sm'} style={short && styles.sideBySide}>
       <Column gap="sm" grow={short} justify="center">
         {children}
+        {short && action}
       </Column>
-      <Column grow={short}>{keypad}</Column>
+      <Column grow={short}>
+        {keypad}
+        {!short && action}
+      </Column>
     </Column>
   );
 }

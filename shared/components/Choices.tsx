@@ -13,20 +13,20 @@ export interface ChoicesProps<Value> {
   options: readonly Option<Value>[];
   value: NoInfer<Value> | null | undefined;
   onChange(value: NoInfer<Value>): void;
-  /** `segments` share one row equally, `wrap` flows onto more rows, and `scroll` stays on one. */
-  layout?: 'segments' | 'wrap' | 'scroll';
+  /** `segments` share one row equally, `wrap` flows onto more rows, `grid` also fills each of them, and `scroll` stays on one. */
+  layout?: 'segments' | 'wrap' | 'grid' | 'scroll';
 }
 
 export function Choices<Value>({ label, options, value: chosen, onChange, layout = 'segments' }: ChoicesProps<Value>): ReactNode {
   const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, layout === 'wrap' && styles.wrap]}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, (layout === 'wrap' || layout === 'grid') && styles.wrap]}>
       {options.map(({ value, ...face }) => (
         <Chip
           key={String(value)}
           role="radio"
           selected={value === chosen}
           onPress={() => onChange(value)}
-          style={layout === 'segments' && styles.segment}
+          style={[layout === 'segments' && styles.segment, layout === 'grid' && styles.cell]}
           {...face}
         />
       ))}
@@ -44,5 +44,6 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', gap: space.sm },
   wrap: { flexWrap: 'wrap' },
   segment: { flex: 1 },
+  cell: { flexGrow: 1 },
   scroll: { flexGrow: 0, flexShrink: 0 },
 });

@@ -21,13 +21,15 @@ export type KeypadKey = (typeof ROWS)[number][number];
 
 interface Props {
   onKey(key: KeypadKey): void;
+  /** A letter or sign on a physical keyboard. */
+  onOtherCharacter?(character: string): void;
   /** Enter on a physical keyboard. */
   onSubmit?(): void;
   decimal?: boolean;
 }
 
 /** Digits by touch or from a physical keyboard. */
-export function Keypad({ onKey, onSubmit, decimal = false }: Props): ReactNode {
+export function Keypad({ onKey, onOtherCharacter, onSubmit, decimal = false }: Props): ReactNode {
   useKeys(event => {
     if (isInTextField(event) || event.ctrlKey || event.metaKey || event.altKey) return false;
     if (event.key === 'Enter' && onSubmit && !isOnControl(event)) {
@@ -35,10 +37,11 @@ export function Keypad({ onKey, onSubmit, decimal = false }: Props): ReactNode {
       return true;
     }
     const key = ROWS.flat().find(known => known === event.key.replace(',', '.'));
-    if (!key || (key === '.' && !decimal)) return false;
+    if (key && (key !== '.' || decimal)) onKey(key);
+    else if (onOtherCharacter && /^\S$/.test(event.key)) onOtherCharacter(event.key);
+    else return false;
     // The Enter that follows typed digits must submit them, not press again whatever was clicked last.
     if (isOnControl(event)) (event.target as HTMLElement).blur();
-    onKey(key);
     return true;
   });
   return <Keys onKey={useStableCallback(onKey)} decimal={decimal} />;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useLayout } from '@/shared/hooks/useLayout';
 import { size, space } from '@/shared/theme/tokens';
 import { makeStyles } from '@/shared/theme/useTheme';
 import { Row } from './Stack';
@@ -17,7 +18,8 @@ interface Props {
 /** A padded column that scrolls, for the body of a screen, a Settings section or a detail pane. */
 export function Page({ width = 'form', centred, footer, children }: Props): ReactNode {
   const styles = useStyles();
-  const column = [styles.column, { maxWidth: size[width] + 2 * space.md }];
+  const { short } = useLayout();
+  const column = [styles.column, { maxWidth: size[short && width === 'dialog' ? 'wide' : width] + 2 * space.md }];
   return (
     <View style={styles.page}>
       <ScrollView

@@ -5,7 +5,7 @@ import { currentFormat } from '@/shared/locales/format';
 import { i18n } from '@/shared/locales/i18n';
 import { issueText } from './issueText';
 
-function checked<Value>(rule: z.ZodType<Value>, input: unknown, context: z.RefinementCtx, places?: number): Value {
+function checked<Rule extends z.ZodType>(rule: Rule, input: unknown, context: z.RefinementCtx, places?: number): z.output<Rule> {
   const result = rule.safeParse(input, { error: issue => issueText(issue, places) });
   if (result.success) return result.data;
   for (const { message } of result.error.issues) context.addIssue(message);
@@ -13,7 +13,7 @@ function checked<Value>(rule: z.ZodType<Value>, input: unknown, context: z.Refin
 }
 
 /** Reads a field's text, typed with a comma or a dot, into whole units of its last place, and holds it to the domain's rule. */
-export function typedDecimal<Value>(places: number, rule: z.ZodType<Value>): z.ZodType<Value, string> {
+export function typedDecimal<Rule extends z.ZodType>(places: number, rule: Rule): z.ZodType<z.output<Rule>, string> {
   return z.string().transform((text, context) => {
     const value = parseDecimal(text, places);
     if (value !== null) return checked(rule, value, context, places);
@@ -28,7 +28,7 @@ export const typedUnitPrice = typedDecimal(3, unitPriceSchema);
 export const typedPercent = typedDecimal(3, percentSchema);
 
 /** A field that may be left empty, which gives null. */
-export function blankOr<Value>(rule: z.ZodType<Value, string>): z.ZodType<Value | null, string> {
+export function blankOr<Rule extends z.ZodType<unknown, string>>(rule: Rule): z.ZodType<z.output<Rule> | null, string> {
   return z
     .string()
     .trim()

@@ -1,8 +1,7 @@
+import { healthSchema } from '@pumpside/domain/api/auth';
 import { Refusal } from '@pumpside/domain/refusal';
-import { z } from 'zod';
 import { Errand } from '@/features/sign-in/services/Errand';
 import type { SessionService } from '@/features/sign-in/services/SessionService';
-import { COUNTER_TIMEOUT_MS } from '@/shared/api/ApiClient';
 import type { Core } from '@/shared/platform/Core';
 import type { ShiftService } from './ShiftService';
 
@@ -40,6 +39,6 @@ export class OfflineShiftService {
 
   /** Readiness, not health: a server that is up without its database signs nobody in. */
   private probe(): Promise<unknown> {
-    return this.deps.api.request({ method: 'GET', path: '/ready', reply: z.object({ status: z.string() }), timeoutMs: COUNTER_TIMEOUT_MS });
+    return this.deps.api.request({ method: 'GET', path: '/ready', reply: healthSchema, timeoutMs: api.counterTimeoutMs });
   }
 }

@@ -21,4 +21,8 @@ export function usePasswordFresh(): boolean {
   return useSession(({ passwordFresh, signedIn }) => passwordFresh && signedIn?.employee.id === operator?.id);
 }
 
-export const useLocked = (): boolean => useStore(useServices().operators.store, till => till.locked);
+/** An unbound device has no lock. */
+export function useLocked(): boolean {
+  const bound = useSession(({ device }) => device !== null);
+  return useStore(useServices().operators.store, till => till.locked) && bound;
+}

@@ -2,7 +2,7 @@ import { Refusal } from '@pumpside/domain/refusal';
 import type { SyncService } from '@/features/sync/services/SyncService';
 import type { OperatorService } from './OperatorService';
 import type { PinGuard } from './PinGuard';
-import type { SessionService } from './SessionService';
+import type { PasswordChange, PinChoice, SessionService } from './SessionService';
 
 /** The password and PIN of whoever is using the device, who need not be the one whose token it holds. */
 export class CredentialService {
@@ -19,24 +19,24 @@ export class CredentialService {
     if (device && (locked || operator?.id !== user.id)) session.stepDown();
   }
 
-  async changePassword(change: { currentPassword: string; newPassword: string }): Promise<void> {
+  async changePassword(change: PasswordChange): Promise<void> {
     const { session } = this.deps;
     if (!session.store.getState().signedIn?.mustChangePassword) await this.confirmPassword(change.currentPassword);
     await session.changePassword(change);
     this.syncSoon();
   }
 
-  /** The signed-in employee's first PIN, which also unlocks the till for them. */
-  async chooseFirstPin(pin: string): Promise<void> {
-    await this.deps.operators.unlock(await this.setPin({ pin }), pin);
+  /** Sets the PIN of whoever has just signed in, and unlocks the till for them. */
+  async choosePin(choice: PinChoice): Promise<void> {
+    await this.deps.operators.unlock(await this.setPin(choice), choice.pin);
   }
 
-  async changePin(change: { pin: string; password: string }): Promise<void> {
+  async changePin(change: Required<PinChoice>): Promise<void> {
     await this.confirmPassword(change.password);
     await this.setPin(change);
   }
 
-  private async setPin(change: { pin: string; password?: string }): Promise<string> {
+  private async setPin(change: PinChoice): Promise<string> {
     const { id } = await this.deps.session.choosePin(change);
     this.deps.pinGuard.forgive(id);
     this.syncSoon();

@@ -1,7 +1,15 @@
-import { bindReplySchema, loginReplySchema, type BindRequest, type Device } from '@pumpside/domain/api/auth';
+import {
+  bindReplySchema,
+  doneSchema,
+  type changePasswordSchema,
+  type choosePinSchema,
+  loginReplySchema,
+  type BindRequest,
+  type Device,
+} from '@pumpside/domain/api/auth';
 import { Refusal } from '@pumpside/domain/refusal';
 import { employeeSchema, type Employee } from '@pumpside/domain/staff';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import type { StationCache } from '@/features/sync/services/StationCache';
 import type { Access } from '@/shared/api/ApiClient';
@@ -19,7 +27,8 @@ export interface SignInRequest {
   password: string;
 }
 
-const anyReply = z.object({});
+export type PasswordChange = z.infer<typeof changePasswordSchema>;
+export type PinChoice = z.infer<typeof choosePinSchema>;
 
 /** Who is signed in to the server, and which station's till this device is. */
 export class SessionService {
@@ -110,13 +119,13 @@ export class SessionService {
     return this.state.withdraw({ guideDue: false });
   }
 
-  async changePassword(body: { currentPassword: string; newPassword: string }): Promise<void> {
-    await this.deps.api.request({ method: 'POST', path: '/auth/password', body, reply: anyReply });
+  async changePassword(body: PasswordChange): Promise<void> {
+    await this.deps.api.request({ method: 'POST', path: '/auth/password', body, reply: doneSchema });
     await this.state.save({ signedIn: { ...this.requireSignedIn(), mustChangePassword: false } });
   }
 
   /** Sets the PIN of whoever is signed in. Replacing one needs their password. */
-  async choosePin(body: { pin: string; password?: string }): Promise<Employee> {
+  async choosePin(body: PinChoice): Promise<Employee> {
     const employee = await this.deps.api.request({ method: 'POST', path: '/auth/pin', body, reply: employeeSchema });
     await this.state.save({ signedIn: { ...this.requireSignedIn(), employee } }, { also: tx => this.cache(tx, employee) });
     return employee;
@@ -134,7 +143,7 @@ export class SessionService {
     const isDue = ({ tokenCanManage, passwordFresh }: Session): boolean => tokenCanManage && !passwordFresh;
     if (!isDue(this.store.getState())) return;
     const { token } = api.access.getState();
-    await api.request({ method: 'POST', path: '/auth/step-down', body: {}, reply: anyReply }).catch((error: unknown) => {
+    await api.request({ method: 'POST', path: '/auth/step-down', body: {}, reply: doneSchema }).catch((error: unknown) => {
       if (wentUnanswered(error)) throw error;
       // A token that the server will not demote must not stay on the till.
       if (token === api.access.getState().token) return this.signOut();
@@ -155,7 +164,7 @@ export class SessionService {
   /** If the server cannot be told, the token expires there by itself, and nobody holds it meanwhile. */
   private retire(access: Access): void {
     if (access.token !== null)
-      this.deps.api.request({ method: 'POST', path: '/auth/logout', body: {}, reply: anyReply }, access).catch(() => undefined);
+      this.deps.api.request({ method: 'POST', path: '/auth/logout', body: {}, reply: doneSchema }, access).catch(() => undefined);
   }
 
   private endSignIn(expired: boolean): Promise<void> {

@@ -1,0 +1,85 @@
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useIdleLock } from '@/features/settings/hooks/useIdleLock';
+import { useAwakeDuringShift } from '@/features/shifts/hooks/useAwakeDuringShift';
+import { PinScreen } from '@/features/shifts/screens/PinScreen';
+import { useLocked, useOperator } from '@/features/sign-in/hooks/useOperator';
+import { useSession, useStation } from '@/features/sign-in/hooks/useSession';
+import { stageOf } from '@/features/sign-in/stage';
+import { IconButton } from '@/shared/components/IconButton';
+import { LayerHost } from '@/shared/components/Layer';
+import { ToastHost } from '@/shared/components/ToastHost';
+import { TopBarContext, type TopBarShared } from '@/shared/components/TopBar';
+import { useServices } from '@/shared/hooks/useServices';
+import { registered } from './registries';
+import { RootNavigator } from './RootNavigator';
+import { ScreenGuard } from './ScreenGuard';
+
+const [StopAll] = registered('stopAll');
+
+function TillActions(): ReactNode {
+  const { t } = useTranslation();
+  const { operators } = useServices();
+  return (
+    <>
+      {registered('topBarActions')
+        .flat()
+        .map((Action, index) => (
+          <Action key={index} />
+        ))}
+      <IconButton variant="bar" icon="lock-outline" label={t('lock')} onPress={() => operators.lock()} />
+    </>
+  );
+}
+
+function useTopBar({ withOperator }: { withOperator: boolean }): TopBarShared {
+  const station = useStation()?.name;
+  const till = useSession(({ device }) => device?.name);
+  const operator = useOperator()?.displayName;
+  return useMemo(
+    () => ({
+      station,
+      whoAndWhere: [till, withOperator && operator].filter(Boolean).join(' · '),
+      actions: till !== undefined && withOperator && <TillActions />,
+      stopAll: till !== undefined && StopAll && <StopAll />,
+    }),
+    [station, till, operator, withOperator]
+  );
+}
+
+/** The screens, and over them the lock. It is a cover: everything beneath stays mounted, so unlocking costs one frame. */
+export function Shell(): ReactNode {
+  const stage = useSession(stageOf);
+  const covered = useLocked() && stage === 'till';
+  const noteTouch = useIdleLock();
+  useAwakeDuringShift();
+  const bar = useTopBar({ withOperator: stage === 'till' || stage === 'office' });
+  const coverBar = useTopBar({ withOperator: false });
+  // After a restart the PIN pad is drawn first, and the screens beneath while the PIN is being typed.
+  const started = useDeferredValue(true, !covered);
+
+  return (
+    <View style={styles.fill} onTouchStart={noteTouch}>
+      <TopBarContext value={bar}>
+        <LayerHost covered={covered}>
+          <ScreenGuard>{started && <RootNavigator stage={stage} />}</ScreenGuard>
+        </LayerHost>
+      </TopBarContext>
+      {covered && (
+        <View style={StyleSheet.absoluteFill}>
+          <TopBarContext value={coverBar}>
+            <LayerHost>
+              <ScreenGuard>
+                <PinScreen />
+              </ScreenGuard>
+            </LayerHost>
+          </TopBarContext>
+        </View>
+      )}
+      <ToastHost />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
