@@ -7,11 +7,13 @@ import { refundSchema } from '../sale/payment';
 import { MAX_LINES } from '../sale/sale';
 import { actorSchema } from '../staff';
 
+export const reasonSchema = noteSchema.trim().min(1);
+
 export const voidSchema = z.object({
   id: uuidSchema,
   saleId: uuidSchema,
   shiftId: uuidSchema,
-  reason: noteSchema.min(1),
+  reason: reasonSchema,
   refunds: z.array(refundSchema).max(20),
   approvedBy: actorSchema,
   at: instantSchema,

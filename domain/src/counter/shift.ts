@@ -1,7 +1,9 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, noteSchema, uuidSchema } from '../fields';
+import { idSchema, instantSchema, uuidSchema } from '../fields';
 import { amountSchema, centsSchema } from '../money';
 import { actorSchema } from '../staff';
+import { reasonSchema } from './corrections';
+import { shiftReportSchema } from './report';
 
 export const shiftSchema = z.object({
   id: uuidSchema,
@@ -14,6 +16,8 @@ export const shiftSchema = z.object({
   closedBy: actorSchema.nullable(),
   countedCash: amountSchema.nullable(),
   expectedCash: centsSchema.nullable(),
+  /** The Z-report of a closed shift. */
+  report: shiftReportSchema.optional(),
 });
 export type Shift = z.infer<typeof shiftSchema>;
 
@@ -22,7 +26,7 @@ export const cashMovementSchema = z.object({
   shiftId: uuidSchema,
   kind: z.enum(['safeDrop', 'paidIn', 'paidOut']),
   amount: amountSchema.min(1),
-  reason: noteSchema.min(1),
+  reason: reasonSchema,
   /** The sale whose unclaimed refund this pays out. */
   saleId: uuidSchema.nullable(),
   operator: actorSchema,
