@@ -1,3 +1,4 @@
+import type { FuelController } from '@/features/controller/services/FuelController';
 import { ApiClient } from '@/shared/api/ApiClient';
 import { Database } from '@/shared/database/Database';
 import { storedValueTable } from '@/shared/database/StoredValue';
@@ -31,7 +32,7 @@ const GROUPS = [sync, session, controller, products, receipts, loyalty, selling,
 const MIGRATIONS = [[storedValueTable, ...GROUPS.flatMap(group => group.tables)].join(';')];
 
 /** Builds and starts the whole till, less its screens. Each group of services can use those wired before it. */
-export async function createTill({ sqlite, http, ...platform }: Platform): Promise<Till> {
+export async function createTill({ sqlite, http, ...platform }: Platform & { controller?: FuelController }): Promise<Till> {
   const core: Core = { ...platform, db: new Database(sqlite), api: new ApiClient(http, platform.clock) };
   await core.db.migrate(MIGRATIONS);
 

@@ -1,5 +1,5 @@
 import type { Tier } from '../catalogue';
-import { amountOf, cents, percentOf, type Cents } from '../money';
+import { amountOf, cents, percentOf, type Cents, type UnitPrice } from '../money';
 import type { DiscountRule } from '../promotions';
 import type { LinePrice, LineTerms } from './types';
 
@@ -10,8 +10,10 @@ export const lineValue = (line: Pick<LinePrice, 'amount' | 'pumpRounding'>): Cen
 export const lineNet = (line: LinePrice): Cents => cents(lineValue(line) - line.discount);
 
 /** A pump measures more finely than it reports, which explains a difference of up to the price of 0.01 L and no more. */
+export const pumpTolerance = (price: UnitPrice): Cents => cents(Math.ceil(price / 1000));
+
 export function pumpDisagrees({ quantity, unitPrice, pumpAmount }: Pick<LineTerms, 'quantity' | 'unitPrice' | 'pumpAmount'>): boolean {
-  return pumpAmount !== null && Math.abs(pumpAmount - amountOf(quantity, unitPrice)) > Math.ceil(unitPrice / 1000);
+  return pumpAmount !== null && Math.abs(pumpAmount - amountOf(quantity, unitPrice)) > pumpTolerance(unitPrice);
 }
 
 function matches(rule: DiscountRule, line: LineTerms, tier: Tier | null): boolean {
