@@ -1,12 +1,18 @@
+import { receiptTable } from '@/features/receipts/repositories/ReceiptRepository';
+import { PrintService } from '@/features/receipts/services/PrintService';
+import { ReceiptBook } from '@/features/receipts/services/ReceiptBook';
 import { ReceiptNumbers } from '@/features/receipts/services/ReceiptNumbers';
 import type { WithProducts } from './products';
 
 export interface WithReceipts extends WithProducts {
   receiptNumbers: ReceiptNumbers;
+  printing: PrintService;
+  receipts: ReceiptBook;
 }
 
-export const tables: string[] = [];
+export const tables = [receiptTable];
 
 export function wire(deps: WithProducts): WithReceipts {
-  return { ...deps, receiptNumbers: new ReceiptNumbers(deps) };
+  const printing = new PrintService(deps);
+  return { ...deps, receiptNumbers: new ReceiptNumbers(deps), printing, receipts: new ReceiptBook({ ...deps, printing }) };
 }
