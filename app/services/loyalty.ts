@@ -1,9 +1,15 @@
+import { CardService } from '@/features/loyalty/services/CardService';
+import { LookupService } from '@/features/loyalty/services/LookupService';
 import type { WithReceipts } from './receipts';
 
-export interface WithLoyalty extends WithReceipts {}
+export interface WithLoyalty extends WithReceipts {
+  lookups: LookupService;
+  cards: CardService;
+}
 
 export const tables: string[] = [];
 
 export function wire(deps: WithReceipts): WithLoyalty {
-  return deps;
+  const lookups = new LookupService(deps);
+  return { ...deps, lookups, cards: new CardService({ ...deps, lookups }) };
 }
