@@ -39,6 +39,7 @@ export class OfflineShiftService {
 
   /** Readiness, not health: a server that is up without its database signs nobody in. */
   private probe(): Promise<unknown> {
-    return this.deps.api.request({ method: 'GET', path: '/ready', reply: healthSchema, timeoutMs: api.counterTimeoutMs });
+    const { api } = this.deps;
+    return api.request({ method: 'GET', path: '/ready', reply: healthSchema, timeoutMs: api.counterTimeoutMs });
   }
 }
