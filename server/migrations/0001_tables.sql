@@ -1,3 +1,10 @@
+CREATE TABLE "attention_note" (
+	"item_id" text PRIMARY KEY NOT NULL,
+	"actor" jsonb NOT NULL,
+	"note" text NOT NULL,
+	"at" timestamp(3) with time zone DEFAULT date_trunc('milliseconds', clock_timestamp()) NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "audit_entry" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entry_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"station_id" text,
@@ -60,6 +67,16 @@ CREATE TABLE "station_product" (
 	"version" integer DEFAULT 1 NOT NULL,
 	"updated_at" timestamp(3) with time zone DEFAULT date_trunc('milliseconds', clock_timestamp()) NOT NULL,
 	CONSTRAINT "station_product_station_id_product_id_pk" PRIMARY KEY("station_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "mailed_code" (
+	"employee_id" text NOT NULL,
+	"purpose" text NOT NULL,
+	"sent_to" text NOT NULL,
+	"hash" text NOT NULL,
+	"tries_left" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "mailed_code_employee_id_purpose_pk" PRIMARY KEY("employee_id","purpose")
 );
 --> statement-breakpoint
 CREATE TABLE "account" (
@@ -263,6 +280,30 @@ CREATE TABLE "discount_rule" (
 	"updated_at" timestamp(3) with time zone DEFAULT date_trunc('milliseconds', clock_timestamp()) NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "takings" (
+	"station_id" text NOT NULL,
+	"day" date NOT NULL,
+	"hour" smallint NOT NULL,
+	"shift_id" uuid NOT NULL,
+	"operator_id" text NOT NULL,
+	"grade_id" text NOT NULL,
+	"sales" bigint DEFAULT 0 NOT NULL,
+	"cash" bigint DEFAULT 0 NOT NULL,
+	"card" bigint DEFAULT 0 NOT NULL,
+	"client_account" bigint DEFAULT 0 NOT NULL,
+	"commercial_account" bigint DEFAULT 0 NOT NULL,
+	"volume" bigint DEFAULT 0 NOT NULL,
+	"fuel_amount" bigint DEFAULT 0 NOT NULL,
+	"discounts" bigint DEFAULT 0 NOT NULL,
+	"tax" bigint DEFAULT 0 NOT NULL,
+	"points_redeemed" bigint DEFAULT 0 NOT NULL,
+	"written_off" bigint DEFAULT 0 NOT NULL,
+	"volume_written_off" bigint DEFAULT 0 NOT NULL,
+	"voided" bigint DEFAULT 0 NOT NULL,
+	"returned" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "takings_pk" PRIMARY KEY("station_id","day","hour","shift_id","operator_id","grade_id")
+);
+--> statement-breakpoint
 CREATE TABLE "goods_return" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"station_id" text NOT NULL,
@@ -451,6 +492,7 @@ ALTER TABLE "price" ADD CONSTRAINT "price_product_id_product_id_fk" FOREIGN KEY 
 ALTER TABLE "product" ADD CONSTRAINT "product_owner_station_id_station_id_fk" FOREIGN KEY ("owner_station_id") REFERENCES "public"."station"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "station_product" ADD CONSTRAINT "station_product_station_id_station_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."station"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "station_product" ADD CONSTRAINT "station_product_product_id_product_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."product"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mailed_code" ADD CONSTRAINT "mailed_code_employee_id_employee_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employee"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "account" ADD CONSTRAINT "account_customer_id_customer_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customer"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customer_details" ADD CONSTRAINT "customer_details_customer_id_customer_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customer"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "nozzle" ADD CONSTRAINT "nozzle_station_id_station_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."station"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -468,7 +510,7 @@ ALTER TABLE "payment" ADD CONSTRAINT "payment_sale_id_sale_id_fk" FOREIGN KEY ("
 ALTER TABLE "sale_line" ADD CONSTRAINT "sale_line_sale_id_sale_id_fk" FOREIGN KEY ("sale_id") REFERENCES "public"."sale"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employee" ADD CONSTRAINT "employee_station_id_station_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."station"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device" ADD CONSTRAINT "device_station_id_station_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."station"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "audit_entry_station" ON "audit_entry" USING btree ("station_id","id");--> statement-breakpoint
+CREATE INDEX "audit_entry_station" ON "audit_entry" USING btree ("station_id","at","id");--> statement-breakpoint
 CREATE INDEX "audit_entry_subject" ON "audit_entry" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "token_employee" ON "token" USING btree ("employee_id");--> statement-breakpoint
 CREATE INDEX "former_terms_subject" ON "former_terms" USING btree ("subject");--> statement-breakpoint
@@ -500,6 +542,7 @@ CREATE INDEX "coupon_changed" ON "coupon" USING btree ("updated_at");--> stateme
 CREATE INDEX "coupon_of_batch" ON "coupon" USING btree ("batch_id","code");--> statement-breakpoint
 CREATE INDEX "coupon_customer" ON "coupon" USING btree ("customer_id") WHERE customer_id is not null;--> statement-breakpoint
 CREATE INDEX "discount_rule_changed" ON "discount_rule" USING btree ("station_id","updated_at");--> statement-breakpoint
+CREATE INDEX "takings_shift" ON "takings" USING btree ("shift_id");--> statement-breakpoint
 CREATE INDEX "goods_return_sale" ON "goods_return" USING btree ("sale_id");--> statement-breakpoint
 CREATE INDEX "goods_return_shift" ON "goods_return" USING btree ("shift_id");--> statement-breakpoint
 CREATE INDEX "goods_return_station_day" ON "goods_return" USING btree ("station_id","day");--> statement-breakpoint

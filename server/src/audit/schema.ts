@@ -17,5 +17,5 @@ export const auditEntry = pgTable(
     details: jsonb().$type<Record<string, unknown>>().notNull(),
     at: stamp(),
   },
-  table => [index('audit_entry_station').on(table.stationId, table.id), index('audit_entry_subject').on(table.subjectId)]
+  table => [index('audit_entry_station').on(table.stationId, table.at, table.id), index('audit_entry_subject').on(table.subjectId)]
 );
