@@ -1,9 +1,14 @@
+import { ProductFinder } from '@/features/products/services/ProductFinder';
+import { QuickKeyService } from '@/features/sell/services/QuickKeyService';
 import type { WithController } from './controller';
 
-export interface WithProducts extends WithController {}
+export interface WithProducts extends WithController {
+  productFinder: ProductFinder;
+  quickKeys: QuickKeyService;
+}
 
 export const tables: string[] = [];
 
 export function wire(deps: WithController): WithProducts {
-  return deps;
+  return { ...deps, productFinder: new ProductFinder(deps), quickKeys: new QuickKeyService(deps) };
 }
