@@ -16,10 +16,11 @@ async function onPostgres(work: (client: Client) => Promise<unknown>): Promise<v
 }
 
 /** Creates the database if it is missing, and resolves with its address. */
-export async function createDatabase(name: string): Promise<string> {
+export async function createDatabase(name: string, template: string = 'template0'): Promise<string> {
   await onPostgres(async client => {
     const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
-    if (rowCount === 0) await client.query(`create database ${escapeIdentifier(name)} template template0 encoding 'UTF8'`);
+    if (rowCount === 0)
+      await client.query(`create database ${escapeIdentifier(name)} template ${escapeIdentifier(template)} encoding 'UTF8'`);
   });
   const url = new URL(postgresUrl());
   url.pathname = name;
@@ -27,8 +28,8 @@ export async function createDatabase(name: string): Promise<string> {
 }
 
 /** Creates the database if it is missing, migrates it, and resolves with its address. */
-export async function prepareDatabase(name: string): Promise<string> {
-  const url = await createDatabase(name);
+export async function prepareDatabase(name: string, template?: string): Promise<string> {
+  const url = await createDatabase(name, template);
   await migrateDatabase(url);
   return url;
 }

@@ -458,8 +458,8 @@ CREATE TABLE "device" (
 	"revoked_at" timestamp(3) with time zone,
 	"last_contact_at" timestamp(3) with time zone DEFAULT date_trunc('milliseconds', clock_timestamp()) NOT NULL,
 	"items_received" integer DEFAULT 0 NOT NULL,
-	"seqs_received" "int4multirange" DEFAULT '{}' NOT NULL,
-	"receipts_received" "int4multirange" DEFAULT '{}' NOT NULL,
+	"seqs_received" "int8multirange" DEFAULT '{}' NOT NULL,
+	"receipts_received" "int8multirange" DEFAULT '{}' NOT NULL,
 	CONSTRAINT "device_key" UNIQUE("key_hash"),
 	CONSTRAINT "device_receipt_prefix" UNIQUE("receipt_prefix")
 );

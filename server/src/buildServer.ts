@@ -5,19 +5,38 @@ import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { authRoutes } from './auth/routes';
 import { cardRoutes } from './cards/routes';
+import { controllerKeyRoutes } from './forecourt/routes';
+import { holdRoutes } from './holds/routes';
 import { guardRoutes } from './http/access';
 import { handleErrors, notFound } from './http/errors';
 import { healthRoutes } from './http/health';
 import { describeApi } from './http/openApi';
 import type { Routes, ServerDeps } from './http/routes';
 import { CONTENT_SECURITY_POLICY, serveWebTill } from './http/webTill';
+import { lookupRoutes } from './lookups/routes';
 import { managementRoutes } from './management/routes';
 import { officeRoutes } from './office/routes';
+import { outboxRoutes } from './outbox/routes';
 import { pullRoutes } from './pull/routes';
+import { shiftRoutes } from './shifts/routes';
 import { bindingRoutes } from './stations/bindingRoutes';
+import { sweepRegularly } from './sweep';
 import { limitRequests } from './throttle/rateLimit';
 
-const FEATURES = [healthRoutes, authRoutes, bindingRoutes, pullRoutes, cardRoutes, managementRoutes, officeRoutes];
+const FEATURES = [
+  healthRoutes,
+  authRoutes,
+  bindingRoutes,
+  controllerKeyRoutes,
+  pullRoutes,
+  outboxRoutes,
+  lookupRoutes,
+  holdRoutes,
+  shiftRoutes,
+  cardRoutes,
+  managementRoutes,
+  officeRoutes,
+];
 
 const api: Routes = async (app, { db, settings }) => {
   guardRoutes(app, db);
@@ -41,6 +60,7 @@ export async function buildServer({ db, settings }: ServerDeps, logStream?: { wr
   app.setSerializerCompiler(serializerCompiler);
   app.decorate('routeAccess', new Map());
   handleErrors(app);
+  sweepRegularly(app, db);
 
   // The route and not the URL, which can hold a card code or a customer's name.
   app.addHook('onResponse', async ({ log, method, routeOptions, ip, caller }, { statusCode, elapsedTime }) => {

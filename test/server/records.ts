@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { priceReturn } from '@pumpside/domain/counter/returns';
 import { dayIn } from '@pumpside/domain/days';
 import { amountOf } from '@pumpside/domain/money';
 import { priceSale } from '@pumpside/domain/pricing/priceSale';
-import { taxIncluded } from '@pumpside/domain/pricing/tax';
 
 // Payloads as a till would queue them.
 
@@ -96,14 +96,13 @@ export function voidOf(sale, approvedBy, changes = {}) {
   };
 }
 
-/** Returns some of the sale's last line, for money only. */
-export function returnOf(till, sale, approvedBy, { quantity = 100, ...changes } = {}) {
-  const { id: lineId, productId, name, taxRate, unitPrice } = sale.lines.at(-1);
-  const amount = amountOf(quantity, unitPrice);
+/** Returns some of the sale's last line. */
+export function returnOf(till, sale, approvedBy, { quantity = 100, earlier = [], ...changes } = {}) {
+  const { refunds, ...priced } = priceReturn(sale, earlier, { [sale.lines.at(-1).id]: quantity }, randomUUID);
   return {
-    ...voidOf(sale, approvedBy, { reason: 'Faulty', refunds: [refundOf(sale, amount)] }),
-    ...{ receiptNumber: till.nextReceipt(), customerId: sale.customerId, lines: [{ lineId, productId, name, quantity, amount, taxRate }] },
-    ...{ tax: taxIncluded([{ rate: taxRate, gross: amount }]), total: amount, pointsRestored: 0, pointsTakenBack: 0 },
+    ...voidOf(sale, approvedBy, { reason: 'Faulty', refunds: refunds.map(refund => ({ ...refund, state: 'given' })) }),
+    ...{ receiptNumber: till.nextReceipt(), customerId: sale.customerId },
+    ...priced,
     ...changes,
   };
 }
@@ -126,3 +125,5 @@ export function topUpOf(till, account, amount) {
 export function cashMovementOf(till, kind, amount) {
   return { id: randomUUID(), shiftId: till.shiftId, kind, amount, reason: 'As counted', saleId: null, operator: till.operator, at: now() };
 }
+
+export const lossOf = (item, approvedBy) => ({ itemId: item.id, note: 'The customer has left', approvedBy, at: now() });

@@ -21,6 +21,13 @@ export const doneSchema = z.object({ done: z.literal(true) });
 /** `GET /health` and `GET /ready` */
 export const healthSchema = z.object({ service: z.literal('pumpside'), status: z.literal('ok') });
 
+/** An id for a new employee to sign in with. */
+export const newEmployeeIdSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(/^[a-z0-9][a-z0-9._@-]{0,63}$/, 'Use letters, digits, dots and dashes');
+
 export const passwordSchema = textSchema(200).min(10);
 
 /** `POST /auth/login` */

@@ -29,6 +29,11 @@ const envelope = z.object({
   createdAt: instantSchema,
 });
 
+/** All that the server needs to keep an item, as disputed if the rest is wrong. `sentAt` is the till's clock as it sends. */
+export const pushEnvelopeSchema = envelope
+  .pick({ id: true, seq: true })
+  .extend({ sentAt: instantSchema.optional().catch(undefined), entity: z.unknown().optional(), payload: z.unknown().optional() });
+
 const carrying = <Entity extends string, Payload extends z.ZodType>(entity: Entity, payload: Payload) =>
   envelope.extend({ entity: z.literal(entity), payload });
 

@@ -1,7 +1,7 @@
 import type { Device } from '@pumpside/domain/api/auth';
 import { actorOf, type Actor, type Employee } from '@pumpside/domain/staff';
-import type { Database } from '../database/connect';
-import { statement } from '../database/statement';
+import type { Database, Queryable } from '../database/connect';
+import { only, statement } from '../database/statement';
 import { digestOf } from './secrets';
 import { TOKEN_LIFE } from './tokens';
 
@@ -29,13 +29,23 @@ export type Till = StationCaller & { device: BoundDevice };
 
 type Found = Employee & Pick<Caller, 'mustChangePassword' | 'steppedDown' | 'device'> & { stale: boolean };
 
+const BOUND_DEVICE = `(
+  select json_build_object('id', device.id, 'name', device.name, 'receiptPrefix', receipt_prefix, 'stationId', station.id,
+    'timeZone', time_zone, 'boundAt', bound_at, 'revoked', revoked_at is not null)
+  from station where station.id = device.station_id)`;
+
+const findDevice = statement<{ id: string }, { device: BoundDevice }>(
+  'bound device',
+  `select ${BOUND_DEVICE} as device from device where id = $id`
+);
+
+export const boundDevice = async (db: Queryable, id: string): Promise<BoundDevice> => only(await findDevice(db, { id })).device;
+
 const find = statement<{ tokenHash: string; keyHash: string }, Found>(
   'identify',
   `select employee.id, employee.station_id as "stationId", display_name as "displayName", role, pin_hash as "pinHash", active,
      must_change_password as "mustChangePassword", stepped_down as "steppedDown",
-     (select json_build_object('id', device.id, 'name', device.name, 'receiptPrefix', receipt_prefix, 'stationId', station.id,
-        'timeZone', time_zone, 'boundAt', bound_at, 'revoked', revoked_at is not null)
-      from station where station.id = device.station_id) as device,
+     ${BOUND_DEVICE} as device,
      least(expires_at - ${TOKEN_LIFE}, last_contact_at) < now() - interval '1 minute' as stale
    from token
    join employee on employee.id = token.employee_id and active

@@ -1,5 +1,5 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { Pool, TypeOverrides, types, type PoolClient } from 'pg';
+import { Pool, types, type PoolClient } from 'pg';
 
 type Drizzle<Client> = Omit<NodePgDatabase, 'transaction'> & { $client: Client };
 export type Database = Drizzle<Pool>;
@@ -8,15 +8,14 @@ export type Queryable = Drizzle<Pool | PoolClient>;
 
 const casing = 'snake_case';
 
+// Every bigint here is a count or whole cents, far below 2^53.
+types.setTypeParser(types.builtins.INT8, Number);
+
 /** Close it with `db.$client.end()`. */
 export function connectDatabase(databaseUrl: string, poolSize: number): Database {
-  // Every bigint here is a count or whole cents, far below 2^53.
-  const parsers = new TypeOverrides();
-  parsers.setTypeParser(types.builtins.INT8, Number);
   const pool = new Pool({
     connectionString: databaseUrl,
     max: poolSize,
-    types: parsers,
     application_name: 'pumpside',
     connectionTimeoutMillis: 10_000,
     // A connection keeps its prepared statements, so it is worth keeping between sales.

@@ -13,7 +13,6 @@ export const hold = pgTable(
     amount: money().notNull(),
     volume: volume().notNull(),
     day: date(),
-    /** Only the single-use ones. */
     couponCodes: text().array().notNull(),
     expiresAt: instant().notNull(),
   },

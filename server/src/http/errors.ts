@@ -15,7 +15,7 @@ export class HttpError extends Error {
   }
 }
 
-export const notFound = (): HttpError => new HttpError(404, 'notFound', 'Not found');
+export const notFound = (message: string = 'Not found'): HttpError => new HttpError(404, 'notFound', message);
 
 export const tooManyRequests = (seconds: number): HttpError =>
   new HttpError(429, 'tooManyRequests', `Too many attempts. Try again in ${seconds} seconds.`, {

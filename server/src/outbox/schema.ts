@@ -52,3 +52,4 @@ export const dispute = pgTable(
     index('dispute_sale').on(table.saleId),
   ]
 );
+export type Dispute = typeof dispute.$inferSelect;

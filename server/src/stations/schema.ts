@@ -1,4 +1,5 @@
 import type { Station } from '@pumpside/domain/catalogue';
+import { DEFAULT_PORT } from '@pumpside/domain/link/pairing';
 import type { Percent } from '@pumpside/domain/money';
 import { boolean, customType, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { editVersion, generatedId, instant, knownTimeZone, stamp } from '../database/columns';
@@ -12,7 +13,7 @@ export const station = pgTable(
     taxRate: integer().$type<Percent>().notNull(),
     timeZone: text().notNull(),
     controllerHost: text(),
-    controllerPort: integer().notNull().default(7070),
+    controllerPort: integer().notNull().default(DEFAULT_PORT),
     controllerTls: boolean().notNull().default(false),
     /** The secret that pairs a till with the bridge. It is never part of a `Station`. */
     controllerKey: text(),
@@ -25,7 +26,7 @@ export const station = pgTable(
 );
 
 /** A set of whole numbers, stored as its runs. */
-const runs = customType<{ data: string }>({ dataType: () => 'int4multirange' });
+const runs = customType<{ data: string }>({ dataType: () => 'int8multirange' });
 
 export const device = pgTable(
   'device',
