@@ -1,9 +1,15 @@
+import { topUpTable } from '@/features/accounts/repositories/TopUpRepository';
+import { DispenseService } from '@/features/accounts/services/DispenseService';
+import { TopUpService } from '@/features/accounts/services/TopUpService';
 import type { WithSelling } from './selling';
 
-export interface WithAccounts extends WithSelling {}
+export interface WithAccounts extends WithSelling {
+  dispense: DispenseService;
+  topUps: TopUpService;
+}
 
-export const tables: string[] = [];
+export const tables = [topUpTable];
 
 export function wire(deps: WithSelling): WithAccounts {
-  return deps;
+  return { ...deps, dispense: new DispenseService(deps), topUps: new TopUpService(deps) };
 }
