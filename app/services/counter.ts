@@ -1,10 +1,32 @@
+import { correctionTable } from '@/features/sales/repositories/CorrectionRepository';
+import { CorrectionService } from '@/features/sales/services/CorrectionService';
+import { SaleHistory } from '@/features/sales/services/SaleHistory';
+import { cashMovementTable } from '@/features/shift-close/repositories/CashMovementRepository';
+import { CashMovementService } from '@/features/shift-close/services/CashMovementService';
+import { CloseBlockers } from '@/features/shift-close/services/CloseBlockers';
+import { MeterWatch } from '@/features/shift-close/services/MeterWatch';
+import { ShiftReports } from '@/features/shift-close/services/ShiftReports';
 import type { WithAccounts } from './accounts';
 
-export interface WithCounter extends WithAccounts {}
+export interface WithCounter extends WithAccounts {
+  saleHistory: SaleHistory;
+  corrections: CorrectionService;
+  cashMovements: CashMovementService;
+  meterWatch: MeterWatch;
+  closeBlockers: CloseBlockers;
+  shiftReports: ShiftReports;
+}
 
-export const tables: string[] = [];
+export const tables = [correctionTable, cashMovementTable];
 
-export function wire(deps: WithAccounts): WithCounter {
-  deps.saleBook.follow((tx, sale, before) => deps.receipts.followSale(tx, sale, before));
-  return deps;
+export function wire(base: WithAccounts): WithCounter {
+  base.saleBook.follow((tx, sale, before) => base.receipts.followSale(tx, sale, before));
+  const corrections = new CorrectionService(base);
+  const deps = { ...base, corrections, meterWatch: new MeterWatch(base), closeBlockers: new CloseBlockers({ ...base, corrections }) };
+  return {
+    ...deps,
+    saleHistory: new SaleHistory(deps),
+    cashMovements: new CashMovementService(deps),
+    shiftReports: new ShiftReports(deps),
+  };
 }

@@ -6,8 +6,10 @@ import { receiptNumberSchema } from '../receiptNumber';
 import { refundSchema } from '../sale/payment';
 import { MAX_LINES } from '../sale/sale';
 import { actorSchema } from '../staff';
+import { refuse } from './refuse';
 
 export const reasonSchema = noteSchema.trim().min(1);
+export const checkedReason = (text: string): string => reasonSchema.safeParse(text).data ?? refuse('reasonNeeded');
 
 export const voidSchema = z.object({
   id: uuidSchema,

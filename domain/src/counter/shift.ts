@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, uuidSchema } from '../fields';
-import { amountSchema, centsSchema } from '../money';
+import { amountSchema, cents, centsSchema, type Cents } from '../money';
+import { sumOf } from '../sale/balance';
+import type { Sale } from '../sale/sale';
 import { actorSchema } from '../staff';
 import { reasonSchema } from './corrections';
 import { shiftReportSchema } from './report';
@@ -21,6 +23,14 @@ export const shiftSchema = z.object({
 });
 export type Shift = z.infer<typeof shiftSchema>;
 
+/** Null until the drawer has been counted. The variance is below zero when cash is short. */
+export function cashVariance({
+  expectedCash: expected,
+  countedCash: counted,
+}: Shift): Record<'expected' | 'counted' | 'variance', Cents> | null {
+  return expected === null || counted === null ? null : { expected, counted, variance: cents(counted - expected) };
+}
+
 export const cashMovementSchema = z.object({
   id: uuidSchema,
   shiftId: uuidSchema,
@@ -33,3 +43,6 @@ export const cashMovementSchema = z.object({
   at: instantSchema,
 });
 export type CashMovement = z.infer<typeof cashMovementSchema>;
+
+/** What a sale's customer left behind, and may later collect as a paid-out. */
+export const unclaimedRefund = ({ refunds }: Sale): Cents => sumOf(refunds.filter(({ state }) => state === 'unclaimed'));

@@ -61,6 +61,12 @@ export class PrintService {
     if (waiting.every(isOther)) this.enqueue([{ stored, opensDrawer: false }]);
   }
 
+  /** For the count at the end of a shift. */
+  openDrawer(): void {
+    this.deps.operators.require('supervisor');
+    this.afterCommit(null, true);
+  }
+
   /** Unlike a receipt, it is waited for: the answer is its point. */
   printTestPage(page: Receipt): Promise<void> {
     const { documents, networkPrinters } = this.deps;

@@ -109,8 +109,9 @@ export class ReceiptBook {
     const { name, address, taxNumber, footer } = station.seller;
     const till = this.deps.session.store.getState().device;
     const format = formatFor(station);
-    const { at, operator, sections, ...heading } = layout(format);
-    const facts = section([
+    const { at, operator, facts = [], sections, ...heading } = layout(format);
+    const issued = section([
+      ...facts,
       row(t('paper.time'), format.dateTime(at)),
       till && row(t('paper.till'), till.name),
       row(t('paper.operator'), operator.name),
@@ -119,7 +120,7 @@ export class ReceiptBook {
       ...heading,
       seller: name || station.name,
       sellerDetails: [...linesOf(address), ...(taxNumber ? [t('paper.taxNumber', { taxNumber })] : [])],
-      sections: [facts, ...sections].filter(({ rows }) => rows.length > 0),
+      sections: [issued, ...sections].filter(({ rows }) => rows.length > 0),
       footer: linesOf(footer),
     };
   }

@@ -9,6 +9,8 @@ import { i18n } from '@/shared/locales/i18n';
 export interface ReceiptBody extends Pick<Receipt, 'title' | 'number' | 'sections'> {
   at: Instant;
   operator: Actor;
+  /** More rows for the block with the time and the till. */
+  facts?: ReceiptRow[];
 }
 
 type MaybeRow = ReceiptRow | false | null | undefined;

@@ -1,0 +1,57 @@
+import type { GoodsReturn } from '@pumpside/domain/counter/corrections';
+import type { CorrectionRefusal } from '@pumpside/domain/counter/refuse';
+import { returnableLines, type ReturnableLine } from '@pumpside/domain/counter/returns';
+import { voidObstacle } from '@pumpside/domain/counter/voids';
+import { receiptNumberText } from '@pumpside/domain/receiptNumber';
+import type { Sale } from '@pumpside/domain/sale/sale';
+import { ReceiptRepository, type StoredReceipt } from '@/features/receipts/repositories/ReceiptRepository';
+import type { ShiftService } from '@/features/shifts/services/ShiftService';
+import type { SyncState } from '@/features/sync/repositories/OutboxRepository';
+import type { Core } from '@/shared/platform/Core';
+import { CorrectionRepository } from '../repositories/CorrectionRepository';
+import { SaleHistoryRepository, type SaleSummary } from '../repositories/SaleHistoryRepository';
+import { SaleRepository } from '../repositories/SaleRepository';
+
+export interface SaleDetails {
+  sale: Sale;
+  returns: GoodsReturn[];
+  receipts: StoredReceipt[];
+  syncState: SyncState;
+  syncError: string | null;
+  voidObstacle: CorrectionRefusal | null;
+  returnable: ReturnableLine[];
+}
+
+/** Reads the sales that this till has made. */
+export class SaleHistory {
+  constructor(private readonly deps: Pick<Core, 'db'> & { shifts: ShiftService }) {}
+
+  /** The open shift's sales, newest first. A search is by receipt number, with or without its zeros, and covers earlier shifts too. */
+  list(search: string, limit: number): Promise<SaleSummary[]> {
+    const { db, shifts } = this.deps;
+    const part = search.trim().toUpperCase();
+    if (part === '') return db.read(reader => SaleHistoryRepository.newestIn(reader, shifts.requireOpen().id, limit));
+    const [, prefix = '', counter] = /^(?:(\w+)[- ])?(\d+)$/.exec(part) ?? [];
+    const exact = counter ? receiptNumberText({ prefix, counter: Number(counter) }) : part;
+    return db.read(reader => SaleHistoryRepository.withNumberLike(reader, part, exact, limit));
+  }
+
+  details(saleId: string): Promise<SaleDetails | null> {
+    const { db, shifts } = this.deps;
+    return db.read(async reader => {
+      const sale = await SaleRepository.find(reader, saleId);
+      if (!sale) return null;
+      const returns = await CorrectionRepository.returnsOf(reader, saleId);
+      const unsent = await SaleHistoryRepository.unsent(reader, saleId);
+      return {
+        sale,
+        returns,
+        receipts: await ReceiptRepository.about(reader, saleId),
+        syncState: unsent?.state ?? 'synced',
+        syncError: unsent?.error ?? null,
+        voidObstacle: voidObstacle(sale, returns, shifts.store.getState().shift?.id),
+        returnable: returnableLines(sale, returns),
+      };
+    });
+  }
+}

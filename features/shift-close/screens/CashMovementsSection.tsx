@@ -1,0 +1,82 @@
+import { cashMovementSchema, type CashMovement } from '@pumpside/domain/counter/shift';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PrintFailureNotice } from '@/features/receipts/screens/PrintFailureNotice';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { ListRow } from '@/shared/components/ListRow';
+import { Loaded } from '@/shared/components/Loaded';
+import { Notice } from '@/shared/components/Notice';
+import { Page } from '@/shared/components/Page';
+import { ChoiceField } from '@/shared/forms/ChoiceField';
+import { DecimalField } from '@/shared/forms/DecimalField';
+import { TextField } from '@/shared/forms/TextField';
+import { typedDecimal } from '@/shared/forms/typed';
+import { useZodForm } from '@/shared/forms/useZodForm';
+import { showToast } from '@/shared/hooks/toast';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { useAppNavigation } from '@/shared/navigation/routes';
+import { useCashMovements } from '../hooks/useCashMovements';
+
+const schema = cashMovementSchema.pick({ kind: true, reason: true }).extend({ amount: typedDecimal(2, cashMovementSchema.shape.amount) });
+
+const ICONS = { safeDrop: 'safe-square-outline', paidIn: 'tray-arrow-down', paidOut: 'tray-arrow-up' } as const;
+
+function MovementRow({ movement: { id, saleId, kind, amount, reason, operator, at } }: { movement: CashMovement }): ReactNode {
+  const { t } = useTranslation('receipts');
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  return (
+    <ListRow
+      chevron
+      testID="cash-movement"
+      icon={ICONS[kind]}
+      title={reason}
+      subtitle={[t(`title.${kind}`), format.time(at), operator.name].join(' · ')}
+      value={format.amount(kind === 'paidIn' ? amount : -amount)}
+      onPress={() => navigation.navigate('Receipt', { subjectId: saleId ?? id })}
+    />
+  );
+}
+
+export function CashMovementsSection(): ReactNode {
+  const { t } = useTranslation(['shift-close', 'receipts']);
+  const { query, record } = useCashMovements();
+  const { control, handleSubmit, reset, watch } = useZodForm(schema, { kind: 'safeDrop', amount: '', reason: '' });
+  const submit = handleSubmit(async order => {
+    if (!(await record.run(order))) return;
+    reset();
+    showToast(t(`cash.${order.kind}Done`, { amount: order.amount }));
+  });
+
+  return (
+    <Page>
+      <PrintFailureNotice />
+      <Card>
+        <ChoiceField
+          control={control}
+          name="kind"
+          label={t('cash.kind')}
+          hint={t(`cash.${watch('kind')}Hint`)}
+          options={schema.shape.kind.options.map(kind => ({ value: kind, label: t(`receipts:title.${kind}`) }))}
+        />
+        <DecimalField control={control} name="amount" label={t('cash.amount')} />
+        <TextField control={control} name="reason" label={t('receipts:paper.reason')} onSubmitEditing={() => submit()} />
+        <Notice message={record.error} />
+        <Button label={t('cash.record')} busy={record.busy} onPress={submit} />
+      </Card>
+      <Card flush title={t('reports.thisShift')}>
+        <Loaded query={query}>
+          {movements =>
+            movements.length === 0 ? (
+              <EmptyState icon="cash-register" title={t('cash.none')} />
+            ) : (
+              movements.map(movement => <MovementRow key={movement.id} movement={movement} />)
+            )
+          }
+        </Loaded>
+      </Card>
+    </Page>
+  );
+}
