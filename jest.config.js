@@ -5,7 +5,7 @@ const common = {
 
 /** Packages that ship only ES modules or untranspiled React Native code. */
 const transforming = packages => [`/node_modules/(?!(.*/node_modules/)?(${packages.join('|')}))`];
-const esModules = ['uuid', '@noble', 'cookie', 'content-disposition'];
+const esModules = ['uuid', '@noble', 'cookie', 'digest-fetch', 'content-disposition'];
 const nativeModules = [
   '(jest-)?react-native',
   '@react-native',
