@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 import type { IconName } from '@/shared/components/Icon';
 import type { TextKey } from '@/shared/locales/i18n';
 
-export const SECTION_GROUPS = ['shift', 'station', 'manage', 'device'] as const;
+export const SECTION_GROUPS = ['shift', 'station', 'reports', 'manage', 'device'] as const;
 
 export interface SettingsSection {
   /** `openTab('Settings', { section: id })` opens it. */

@@ -7,7 +7,7 @@ import { serverAddressSchema } from './serverAddress';
 const trimmed = (rule: z.ZodType<string, string>): z.ZodType<string, string> => z.string().trim().pipe(rule);
 
 /** The domain's rule with the till's own words for breaking it. */
-const worded = (rule: z.ZodType, key: string): z.ZodString =>
+export const worded = (rule: z.ZodType, key: string): z.ZodString =>
   z
     .string()
     .trim()

@@ -10,6 +10,7 @@ import { CloseShiftSection } from '@/features/shift-close/screens/CloseShiftSect
 import { RefundClaim } from '@/features/shift-close/screens/RefundClaim';
 import { ShiftReportScreen } from '@/features/shift-close/screens/ShiftReportScreen';
 import { ShiftReportsSection } from '@/features/shift-close/screens/ShiftReportsSection';
+import { MailReceiptButton } from '@/features/staff/screens/MailReceiptButton';
 import type { Registry } from '../Registry';
 
 declare module '@/shared/navigation/routes' {
@@ -20,7 +21,7 @@ declare module '@/shared/navigation/routes' {
   }
 }
 
-const extras: SaleDetailExtras = { saleActions: [RefundClaim], receiptActions: [] };
+const extras: SaleDetailExtras = { saleActions: [RefundClaim], receiptActions: [MailReceiptButton] };
 const SalesTab = (): ReactNode => createElement(SalesScreen, extras);
 
 export const counter: Registry = {

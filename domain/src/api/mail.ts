@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { doneSchema } from './auth';
+import { endpoint } from './endpoint';
 
 /** One address, so that no list or header can ride along in it. */
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
@@ -8,3 +10,13 @@ export const languageSchema = z
   .string()
   .regex(/^[a-z]{2}$/)
   .default('en');
+
+export const mailReceipt = endpoint({
+  method: 'POST',
+  path: '/sales/:id/receipt-mail',
+  access: 'till',
+  summary: "Mail the receipt of one of your station's sales",
+  body: z.object({ to: emailSchema, language: languageSchema }),
+  reply: doneSchema,
+  slow: true,
+});

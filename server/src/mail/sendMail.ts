@@ -19,14 +19,14 @@ export interface MailDeps {
 /** Shorter than a till waits, so that it hears why the mail failed. */
 const PATIENCE_MS = 10_000;
 
-export function smtpUrlOf({ SMTP_URL }: MailDeps['settings']): string {
+export function requireSmtpUrl({ SMTP_URL }: MailDeps['settings']): string {
   if (!SMTP_URL) throw new HttpError(409, 'mailNotSetUp', 'This server is not set up to send mail.');
   return SMTP_URL;
 }
 
 /** Resolves once the SMTP server has taken the mail, so never call it inside a transaction. */
 export async function sendMail({ settings, log }: MailDeps, mail: Mail): Promise<void> {
-  const url = smtpUrlOf(settings);
+  const url = requireSmtpUrl(settings);
   const transport = createTransport({
     url,
     // The mail account's password never travels in the clear.

@@ -3,6 +3,8 @@ import manageApi from './api/manage.json';
 import officeApi from './api/office.json';
 import serverApi from './api/server.json';
 import accounts from './accounts.json';
+import attention from './attention.json';
+import audit from './audit.json';
 import cart from './cart.json';
 import catalogue from './catalogue.json';
 import common from './common.json';
@@ -33,6 +35,8 @@ import sync from './sync.json';
 export const en = {
   api: { ...serverApi, ...loyaltyApi, ...manageApi, ...officeApi },
   accounts,
+  attention,
+  audit,
   cart,
   catalogue,
   common,
