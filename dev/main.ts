@@ -8,6 +8,7 @@ import { dropDatabase, prepareDatabase } from './database';
 import { LOOPBACK } from './forecourt/listen';
 import { startForecourt } from './forecourt/startForecourt';
 import { startPumpsPage } from './forecourt/startPumpsPage';
+import { loadHistory } from './history/loadHistory';
 import { checkPortsFree, readOptions } from './options';
 import { loadSampleStation } from './sample/station';
 import { serveOverTls } from './serveOverTls';
@@ -37,7 +38,8 @@ async function run(): Promise<void> {
   const forecourt = keep(await startForecourt({ directory, host: listenOn, port: ports.bridge }));
   const pumpsPage = keep(await startPumpsPage(forecourt, ports.pumpsPage));
   const mail = keep(await startSmtpSink({ onMail: received => print(describeMail(received)) }));
-  await loadSampleStation(db, { controllerHost: address, controllerPort: forecourt.port, controllerKey: forecourt.key });
+  const isNew = await loadSampleStation(db, { controllerHost: address, controllerPort: forecourt.port, controllerKey: forecourt.key });
+  if (isNew) await loadHistory(db);
 
   const CORS_ORIGINS = ['localhost', '127.0.0.1'].map(host => `http://${host}:${ports.till}`).join();
   const server = keep(await buildServer({ db, settings: readSettings({ DATABASE_URL, CORS_ORIGINS, LOG_LEVEL: 'warn', ...mail.env }) }));
