@@ -81,6 +81,7 @@ module.exports = defineConfig(
   },
   {
     files: ['{app,features,shared}/**', 'App.tsx'],
+    ignores: ['**/*.test.*'],
     plugins: { 'react-hooks': reactHooks },
     rules: {
       'react-hooks/rules-of-hooks': 'error',

@@ -10,6 +10,7 @@ import { ReviewList } from '@/features/forecourt/services/ReviewList';
 import { StalledFills } from '@/features/forecourt/services/StalledFills';
 import { UnpaidFills } from '@/features/forecourt/services/UnpaidFills';
 import { PaymentService } from '@/features/payment/services/PaymentService';
+import { holdTable } from '@/features/sales/repositories/HoldRepository';
 import { saleTable } from '@/features/sales/repositories/SaleRepository';
 import { Holds } from '@/features/sales/services/Holds';
 import { SaleBook } from '@/features/sales/services/SaleBook';
@@ -41,7 +42,7 @@ export interface WithSelling extends WithPumps {
   payment: PaymentService;
 }
 
-export const tables = [saleTable, forecourtTables];
+export const tables = [saleTable, holdTable, forecourtTables];
 
 function wireCart(deps: WithLoyalty): WithCart {
   const base = { ...deps, saleBook: new SaleBook(deps), terms: new SaleTerms(deps) };

@@ -75,12 +75,15 @@ export class PumpBoard {
   }
 
   private update(): void {
-    const { stationCache, saleBook, nozzleBook } = this.deps;
+    const { controller, stationCache, saleBook, nozzleBook } = this.deps;
     // A pump that has left the mapping keeps its tile for as long as this till has business on it.
     const places = [...stationCache.store.getState().nozzles, ...nozzleBook.runs, ...saleBook.open.flatMap(sale => sale.fueling ?? [])];
     const pumpNos = [...new Set(places.map(({ pumpNo }) => pumpNo))].sort((a, b) => a - b);
     const tiles = pumpNos.map(pumpNo => this.tile(pumpNo));
-    for (const { pumpNo, status } of tiles) if (status === 'lifted' || status === 'authorized') this.hideSettled(pumpNo);
+    for (const [pumpNo, { sale }] of this.settled) {
+      const next = controller.store.getState().pumps[pumpNo]?.fill?.authorizationId;
+      if (next && next !== sale.fueling?.authorizationId) this.hideSettled(pumpNo);
+    }
     this.store.setState(
       before => replaceEqualDeep(before, { pumpNos, tiles: Object.fromEntries(tiles.map(tile => [tile.pumpNo, tile])) }),
       true

@@ -53,7 +53,7 @@ export class PumpListener {
     else await this.apply(authorizationId, { event: 'lost' });
   }
 
-  private hear(event: ControllerEvent): void {
+  hear(event: ControllerEvent): void {
     const { db, recorder, saleBook, controller } = this.deps;
     this.insist(async () => {
       if (event.event !== 'finished') return this.apply(event.authorizationId, event);
