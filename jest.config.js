@@ -5,7 +5,7 @@ const common = {
 
 /** Packages that ship only ES modules or untranspiled React Native code. */
 const transforming = packages => [`/node_modules/(?!(.*/node_modules/)?(${packages.join('|')}))`];
-const esModules = ['uuid', '@noble', 'cookie', 'digest-fetch', 'content-disposition'];
+const esModules = ['uuid', '@noble', '@formatjs', 'cookie', 'digest-fetch', 'content-disposition'];
 const nativeModules = [
   '(jest-)?react-native',
   '@react-native',
@@ -22,8 +22,13 @@ const screens = platform => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver.js',
+  // A platform's preset expects a Babel config file, which the app does not need.
+  transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } }] },
   testMatch: ['<rootDir>/**/*.test.tsx'],
+  // The till under test talks to a real server, which needs these packages' builds for Node.
+  moduleNameMapper: { ...common.moduleNameMapper, '^axios$': require.resolve('axios'), '^ws$': require.resolve('ws') },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/screens/nativeSide.ts'],
   transformIgnorePatterns: transforming([...esModules, ...nativeModules]),
 });
 

@@ -1,6 +1,7 @@
 import { chromium } from '@playwright/test';
 import { MARK } from '@/shared/theme/mark';
 import { light } from '@/shared/theme/tokens';
+import { launchOptions } from '@/test/e2e/support/chromium';
 
 /** `view` is how much of the mark's square of 100 the picture shows: Android crops an adaptive icon to a circle of two thirds. */
 const PICTURES = [
@@ -22,8 +23,8 @@ function svgOf({ view, corner }: (typeof PICTURES)[number]): string {
   return `<svg viewBox="${start} ${start} ${view} ${view}" style="position: fixed; inset: 0">${ground}${paths.join('')}</svg>`;
 }
 
-async function draw(executablePath: string | undefined): Promise<void> {
-  const browser = await chromium.launch({ executablePath });
+async function draw(): Promise<void> {
+  const browser = await chromium.launch(launchOptions);
   for (const picture of PICTURES) {
     const page = await browser.newPage({ viewport: { width: picture.pixels, height: picture.pixels } });
     await page.setContent(svgOf(picture));
@@ -32,4 +33,4 @@ async function draw(executablePath: string | undefined): Promise<void> {
   await browser.close();
 }
 
-void draw(process.argv[2]);
+void draw();

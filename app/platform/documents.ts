@@ -4,7 +4,11 @@ import { shareAsync } from 'expo-sharing';
 import type { DocumentOutput } from '@/shared/platform/Platform';
 
 export const documents: DocumentOutput = {
-  print: html => printAsync({ html }),
+  print: html =>
+    printAsync({ html }).catch((error: { code?: string }) => {
+      // iOS reports a dialog that the user closed as a failure.
+      if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+    }),
   async share({ name, mimeType, text }) {
     // A name may hold a customer's words, which must not be read as a path.
     const file = new File(Paths.cache, name.replace(/[^\p{L}\p{N}._-]+/gu, '-'));

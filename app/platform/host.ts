@@ -1,3 +1,4 @@
+import './hermesIntl';
 import { getIpAddressAsync, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 
 export const pageOrigin: string | null = null;

@@ -1,4 +1,5 @@
 import { CannotStart } from './CannotStart';
+import { keepOfflineCopy } from './offlineCopy';
 
 /** A page that is being reloaded may hold its lock a moment longer. */
 const HANDOVER_MS = 1000;
@@ -6,13 +7,14 @@ const HANDOVER_MS = 1000;
 export const pageOrigin: string | null = location.origin;
 
 /** Only one tab can open the database. This one holds a lock for as long as it lives. */
-export function claimTill(): Promise<void> {
-  return new Promise((resolve, reject) => {
+export async function claimTill(): Promise<void> {
+  await new Promise<void>((resolve, reject) => {
     if (!isSecureContext) throw new CannotStart('insecurePage');
     navigator.locks
       .request('pumpside-till', { signal: AbortSignal.timeout(HANDOVER_MS) }, () => new Promise(() => resolve()))
       .catch((error: Error) => reject(error.name === 'TimeoutError' ? new CannotStart('openElsewhere') : error));
   });
+  await keepOfflineCopy();
 }
 
 /** A page cannot learn its subnet without asking an outside service. */

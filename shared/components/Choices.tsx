@@ -13,7 +13,7 @@ export interface ChoicesProps<Value> {
   options: readonly Option<Value>[];
   value: NoInfer<Value> | null | undefined;
   onChange(value: NoInfer<Value>): void;
-  /** `segments` share one row equally, `wrap` flows onto more rows, `grid` also fills each of them, and `scroll` stays on one. */
+  /** `segments` share one row equally, `wrap` flows onto more rows, `grid` has two to a row, and `scroll` stays on one. */
   layout?: 'segments' | 'wrap' | 'grid' | 'scroll';
 }
 
@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', gap: space.sm },
   wrap: { flexWrap: 'wrap' },
   segment: { flex: 1 },
-  cell: { flexGrow: 1 },
+  cell: { flexGrow: 1, flexBasis: '45%' },
   scroll: { flexGrow: 0, flexShrink: 0 },
 });

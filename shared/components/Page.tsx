@@ -19,7 +19,7 @@ interface Props {
 export function Page({ width = 'form', centred, footer, children }: Props): ReactNode {
   const styles = useStyles();
   const { short } = useLayout();
-  const column = [styles.column, { maxWidth: size[short && width === 'dialog' ? 'wide' : width] + 2 * space.md }];
+  const column = [styles.column, { maxWidth: size[short && width === 'dialog' ? 'form' : width] + 2 * space.md }];
   return (
     <View style={styles.page}>
       <ScrollView

@@ -17,11 +17,13 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', weight, tone, muted, color, align, grow, style, ...text }: TextProps): ReactNode {
   const { colors, tones } = useTheme();
   const ink = color ?? (tone ? tones[tone].main : muted ? colors.muted : colors.text);
+  // Inter's tabular set also widens the hyphen, which would split a word like sign-in.
+  const isProse = typeof text.children === 'string' && !/\d/.test(text.children);
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       style={[
-        styles.figures,
+        !isProse && styles.figures,
         styles[variant],
         weight && styles[weight],
         align && styles[align],

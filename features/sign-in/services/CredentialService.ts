@@ -1,5 +1,6 @@
 import { Refusal } from '@pumpside/domain/refusal';
 import type { SyncService } from '@/features/sync/services/SyncService';
+import { ApiError } from '@/shared/api/errors';
 import type { OperatorService } from './OperatorService';
 import type { PinGuard } from './PinGuard';
 import type { PasswordChange, PinChoice, SessionService } from './SessionService';
@@ -14,7 +15,9 @@ export class CredentialService {
     const { serverUrl, device, signedIn } = session.store.getState();
     const user = device ? operators.require() : signedIn?.employee;
     if (!user || serverUrl === null) throw new Refusal('common:refusal.signedOut');
-    await session.signIn({ serverUrl, employeeId: user.id, password });
+    await session.signIn({ serverUrl, employeeId: user.id, password }).catch((error: unknown) => {
+      throw error instanceof ApiError && error.status === 401 ? new Refusal('sign-in:refusal.wrongPassword') : error;
+    });
     const { operator, locked } = operators.store.getState();
     if (device && (locked || operator?.id !== user.id)) session.stepDown();
   }

@@ -8,7 +8,7 @@ export class Errand {
   private cancel: Cancel | null = null;
 
   constructor(
-    private readonly deps: Pick<Core, 'clock'>,
+    private readonly deps: Pick<Core, 'clock' | 'api'>,
     private readonly work: () => Promise<void>
   ) {}
 
@@ -17,11 +17,17 @@ export class Errand {
     let wanted = true;
     this.cancel = () => (wanted = false);
     this.work().catch(() => {
-      if (wanted) this.cancel = this.deps.clock.after(RETRY_MS, () => this.begin());
+      if (wanted) this.retryLater();
     });
   }
 
   abandon(): void {
     this.cancel?.();
+  }
+
+  private retryLater(): void {
+    const { clock, api } = this.deps;
+    const stops = [clock.after(RETRY_MS, () => this.begin()), api.connection.subscribe(({ online }) => online && this.begin())];
+    this.cancel = () => stops.forEach(stop => stop());
   }
 }
