@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { itemCount } from '@/features/cart/itemCount';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { Column } from '@/shared/components/Stack';
+import { SwitchRow } from '@/shared/components/SwitchRow';
+import { useLayout } from '@/shared/hooks/useLayout';
+import type { FuelOrderForm } from '../hooks/useFuelOrder';
+
+/** The height of a preset's figure, quick amounts and keypad. Taking the same room keeps the choices above from moving. */
+const PRESET_HEIGHT = 380;
+
+export function FillUpNote({ order }: { order: FuelOrderForm }): ReactNode {
+  const { t } = useTranslation(['forecourt', 'cart']);
+  const { short } = useLayout();
+  const { draft, grade } = order;
+  return (
+    <Column gap="none" style={!short && styles.tall}>
+      {draft && order.canTakeCart && (
+        <SwitchRow
+          label={t('order.withCart')}
+          hint={[
+            draft.customer?.initials,
+            draft.lines.length > 0 && t('cart:items', { count: itemCount(draft) }),
+            ...draft.coupons.map(({ code }) => code),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          value={order.withCart}
+          onChange={withCart => order.choose({ withCart })}
+        />
+      )}
+      <EmptyState icon="gas-station" tone="info" title={grade?.product.name ?? t('mode.fill')} message={t('order.fillHelp')} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ tall: { minHeight: PRESET_HEIGHT } });

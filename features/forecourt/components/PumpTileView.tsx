@@ -1,0 +1,104 @@
+import type { PumpTile } from '@pumpside/domain/forecourt/tile';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { useNow } from '@/shared/hooks/useNow';
+import { radius, space, type TextVariant } from '@/shared/theme/tokens';
+import { useTheme } from '@/shared/theme/useTheme';
+import type { Density } from '../gridLayout';
+import type { PumpGrade } from '../hooks/usePumps';
+import { stackedBehind, STATUS_LOOKS, tileFace } from '../tileFace';
+import { GradeChips } from './GradeChips';
+import { PumpNumber, StatusWord } from './TileParts';
+
+const SCALES: Record<Density, { number: number; figure: TextVariant; detail: TextVariant }> = {
+  large: { number: 36, figure: 'figure', detail: 'small' },
+  regular: { number: 30, figure: 'headline', detail: 'caption' },
+  compact: { number: 28, figure: 'title', detail: 'caption' },
+  tiny: { number: 22, figure: 'label', detail: 'caption' },
+};
+
+interface Props {
+  tile: PumpTile;
+  grades: PumpGrade[];
+  density: Density;
+  onPress(pumpNo: number): void;
+}
+
+export function PumpTileView({ tile, grades, density, onPress }: Props): ReactNode {
+  const { t } = useTranslation('forecourt');
+  const { colors, tones } = useTheme();
+  const { pumpNo, status } = tile;
+  const { figure, detail, progress } = tileFace(tile, useNow(status === 'authorized' ? 1000 : null), { t, format: useFormat() });
+  const { tone, icon, tinted } = STATUS_LOOKS[status];
+  const scale = SCALES[density];
+  const full = density === 'large' || density === 'regular';
+  const behind = stackedBehind(tile);
+  const name = t(`status.${status}`);
+
+  const word = (
+    <StatusWord word={density === 'tiny' ? t(`shortStatus.${status}`) : name} icon={icon} tone={tone} small={density !== 'large'} />
+  );
+  const sum = figure && (
+    <Text
+      variant={density === 'tiny' && figure.length > 5 ? 'caption' : scale.figure}
+      weight="bold"
+      numberOfLines={1}
+      style={styles.shrinks}
+    >
+      {figure}
+    </Text>
+  );
+  const ground = {
+    borderColor: tone === 'neutral' ? colors.divider : tones[tone].main,
+    backgroundColor: tinted ? tones[tone].soft : colors.surface,
+  };
+
+  return (
+    <Touchable
+      testID={`pump-${pumpNo}`}
+      aria-label={[t('pump', { pump: pumpNo }), name, figure, detail, behind > 0 && t('tile.stacked', { count: behind })]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onPress(pumpNo)}
+      style={[styles.tile, styles[density], ground]}
+    >
+      <View style={styles.row}>
+        <PumpNumber pumpNo={pumpNo} tone={tone} side={scale.number} />
+        {full ? word : sum}
+      </View>
+      <View>
+        <View style={styles.row}>
+          {full ? sum : word}
+          {behind > 0 && (
+            <Text variant="caption" weight="bold" color={tones.due.onMain} style={[styles.behind, { backgroundColor: tones.due.main }]}>
+              +{behind}
+            </Text>
+          )}
+        </View>
+        {density !== 'tiny' && (
+          <Text variant={scale.detail} muted numberOfLines={full && !figure ? 3 : 1}>
+            {detail || ' '}
+          </Text>
+        )}
+      </View>
+      {full && <GradeChips grades={grades} inUse={tile.nozzleNo} tone={tone} />}
+      {progress !== undefined && <View style={[styles.progress, { width: `${progress * 100}%`, backgroundColor: tones[tone].main }]} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, justifyContent: 'space-between', borderRadius: radius.lg, borderWidth: 2, overflow: 'hidden', userSelect: 'none' },
+  large: { padding: 12 },
+  regular: { padding: space.sm },
+  compact: { paddingHorizontal: space.sm, paddingVertical: 6, borderRadius: 12 },
+  tiny: { justifyContent: 'space-evenly', paddingHorizontal: space.xs, borderRadius: radius.md },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  shrinks: { flexShrink: 1 },
+  behind: { paddingHorizontal: space.xs, borderRadius: radius.md, overflow: 'hidden' },
+  progress: { position: 'absolute', left: 0, bottom: 0, height: space.xs },
+});
