@@ -11,7 +11,14 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { launchOptions, actionTimeout: 15_000, locale: 'en-IE', timezoneId: 'Europe/Dublin', screenshot: 'only-on-failure' },
+  use: {
+    launchOptions,
+    actionTimeout: 15_000,
+    locale: 'en-IE',
+    timezoneId: 'Europe/Dublin',
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+  },
   projects: [
     { name: 'tablet', grepInvert: /@phone/, use: { viewport: SIZES.tablet } },
     { name: 'phone', grep: /acceptance \d+:|@phone|@both/, use: { viewport: SIZES.phone, hasTouch: true } },

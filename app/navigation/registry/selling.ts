@@ -1,7 +1,5 @@
+import { StopAllButton } from '@/features/forecourt/screens/StopAllButton';
+import { SellScreen } from '@/features/sell/screens/SellScreen';
 import type { Registry } from '../Registry';
 
-declare module '@/shared/navigation/routes' {
-  interface Routes {}
-}
-
-export const selling: Registry = {};
+export const selling: Registry = { tabs: { Sell: { screen: SellScreen } }, stopAll: StopAllButton };

@@ -1,12 +1,14 @@
-import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { buildWeb } from '../../../scripts/buildWeb';
 
 const ROOT = join(__dirname, '../../..');
 export const WEB_DIR = join(ROOT, '.cache/web');
 const STAMP = join(WEB_DIR, '.sources');
-const SOURCES = 'app features shared domain/src assets public App.tsx index.ts app.json metro.config.js package-lock.json'.split(' ');
+const SOURCES = 'app features shared domain/src assets public scripts App.tsx index.ts app.json metro.config.js package-lock.json'.split(
+  ' '
+);
 
 function filesAt(path: string): string[] {
   if (!existsSync(path) || /\.test\.tsx?$/.test(path)) return [];
@@ -14,15 +16,11 @@ function filesAt(path: string): string[] {
 }
 
 /** Exports the web till, unless the last export was made from the same sources. */
-export default function exportWebTill() {
+export default async function exportWebTill() {
   const files = SOURCES.flatMap(source => filesAt(join(ROOT, source)));
   const sources = files.reduce((hash, file) => hash.update(file).update(readFileSync(file)), createHash('sha1')).digest('hex');
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
 
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', WEB_DIR], {
-    cwd: ROOT,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  await buildWeb(WEB_DIR);
   writeFileSync(STAMP, sources);
 }
