@@ -1,16 +1,13 @@
 import type { Cents } from '@pumpside/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { Button } from '@/shared/components/Button';
 import { Dialog } from '@/shared/components/Dialog';
 import { Notice } from '@/shared/components/Notice';
 import { Text } from '@/shared/components/Text';
+import { approvalFormSchema } from '@/shared/forms/approvalForm';
 import { TextField } from '@/shared/forms/TextField';
 import { useZodForm } from '@/shared/forms/useZodForm';
-
-/** The service judges the code itself, and says why it refuses one. */
-export const approvalFormSchema = z.object({ code: z.string().trim().min(1) });
 
 interface Props {
   amount: Cents;

@@ -13,8 +13,8 @@ import { TextField } from '@/shared/forms/TextField';
 import { useZodForm } from '@/shared/forms/useZodForm';
 import { useAction } from '@/shared/hooks/useAction';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { approvalFormSchema } from '../components/CardQuestion';
-import { MoneyBanner } from '../components/MoneyBanner';
+import { approvalFormSchema } from '@/shared/forms/approvalForm';
+import { MoneyBanner } from '@/shared/components/MoneyBanner';
 import { usePayment } from '../hooks/usePayment';
 
 interface Props {

@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePumpTile } from '@/features/forecourt/hooks/usePumps';
-import { MoneyBanner } from '@/features/payment/components/MoneyBanner';
+import { MoneyBanner } from '@/shared/components/MoneyBanner';
 import { LatestReceipt, ReceiptButtons } from '@/features/receipts/screens/ReceiptPane';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';

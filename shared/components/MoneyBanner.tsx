@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, type IconName } from '@/shared/components/Icon';
-import { Row } from '@/shared/components/Stack';
-import { Text } from '@/shared/components/Text';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { radius, type Tone } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
