@@ -9,6 +9,7 @@ import type { TopUpOrder } from '../repositories/TopUpRepository';
 export const usePendingTopUp = (): TopUpOrder | null => useStore(useServices().topUps.store, ({ pending }) => pending);
 
 export interface TopUpSteps extends Omit<Action, 'run'> {
+  id: string;
   /** The amount, once cash has been chosen. */
   cashDue: Cents | null;
   done: TopUp | null;
@@ -28,6 +29,7 @@ export function useTopUp(target: Pick<TopUpOrder, 'customerId' | 'accountId'>): 
   const { run, ...status } = useAction((step: () => unknown) => step());
   return {
     ...status,
+    id,
     cashDue,
     done,
     chooseCash: amount =>
