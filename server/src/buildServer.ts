@@ -8,12 +8,12 @@ import { cardRoutes } from './cards/routes';
 import { controllerKeyRoutes } from './forecourt/routes';
 import { holdRoutes } from './holds/routes';
 import { guardRoutes } from './http/access';
-import { handleErrors, notFound } from './http/errors';
+import { notFound, sendError } from './http/errors';
 import { healthRoutes } from './http/health';
 import { describeApi } from './http/openApi';
 import type { Routes, ServerDeps } from './http/routes';
 import { CONTENT_SECURITY_POLICY, serveWebTill } from './http/webTill';
-import { lookupRoutes } from './lookups/routes';
+import { LONGEST_SCAN, lookupRoutes } from './lookups/routes';
 import { managementRoutes } from './management/routes';
 import { officeRoutes } from './office/routes';
 import { outboxRoutes } from './outbox/routes';
@@ -52,14 +52,15 @@ export async function buildServer({ db, settings }: ServerDeps, logStream?: { wr
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     bodyLimit: 1024 * 1024,
     requestTimeout: 120_000,
-    routerOptions: { maxParamLength: 1000 },
+    routerOptions: { maxParamLength: LONGEST_SCAN },
+    frameworkErrors: sendError,
     logController: new LogController({ disableRequestLogging: true }),
     logger: { level: settings.LOG_LEVEL, stream: logStream },
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.decorate('routeAccess', new Map());
-  handleErrors(app);
+  app.setErrorHandler(sendError);
   sweepRegularly(app, db);
 
   // The route and not the URL, which can hold a card code or a customer's name.

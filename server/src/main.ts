@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { setTimeout } from 'node:timers';
+import { setInterval, setTimeout } from 'node:timers';
 import { buildServer } from './buildServer';
 import { runCommand } from './runCommand';
 
@@ -16,5 +16,7 @@ void runCommand(async ({ db, settings }) => {
   await stopped;
   app.log.info('Finishing the requests under way');
   setTimeout(() => process.exit(1), GRACE_MS).unref();
+  // Closing ends only the connections that are idle at that moment, and would then wait for a till's keep-alive.
+  setInterval(() => app.server.closeIdleConnections(), 100).unref();
   await app.close();
 });

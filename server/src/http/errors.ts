@@ -1,6 +1,6 @@
 import type { ApiErrorBody } from '@pumpside/domain/api/auth';
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isUnstorable } from '../database/errors';
 
 /** Throw it anywhere to answer with the API's one error shape. A till shows its own text for the code, or else the message. */
@@ -31,17 +31,14 @@ function explain(error: FastifyError): HttpError | null {
   return null;
 }
 
-export function handleErrors(app: FastifyInstance): void {
-  app.setErrorHandler<FastifyError>((error, request, reply): ApiErrorBody => {
-    const known = explain(error);
-    if (!known) {
-      // drizzle's wrapper quotes the parameters and PostgreSQL's detail quotes the row. Either may hold a secret.
-      const { message, stack, code } = (error instanceof DrizzleQueryError ? error.cause : error) as FastifyError;
-      request.log.error({ code, stack }, message);
-    }
-    const { statusCode, code, message, details } = known ?? new HttpError(500, 'serverError', 'The server could not do that. Try again.');
-    if (statusCode === 429 && details?.seconds) reply.header('retry-after', details.seconds);
-    reply.status(statusCode);
-    return { code, error: message, details };
-  });
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const known = explain(error);
+  if (!known) {
+    // drizzle's wrapper quotes the parameters and PostgreSQL's detail quotes the row. Either may hold a secret.
+    const { message, stack, code } = (error instanceof DrizzleQueryError ? error.cause : error) as FastifyError;
+    request.log.error({ code, stack, route: request.routeOptions.url }, message);
+  }
+  const { statusCode, code, message, details } = known ?? new HttpError(500, 'serverError', 'The server could not do that. Try again.');
+  if (statusCode === 429 && details?.seconds) reply.header('retry-after', details.seconds);
+  reply.status(statusCode).send({ code, error: message, details } satisfies ApiErrorBody);
 }

@@ -11,10 +11,12 @@ import type { Routes } from '../http/routes';
 import { coupon } from '../promotions/schema';
 import { couponFields } from '../pull/fields';
 
+/** A camera reads any QR code, and one that is too long to be ours is simply not found. */
+export const LONGEST_SCAN = 7089;
+
 export const lookupRoutes: Routes = async (app, { db }) => {
   const config = { access: 'till' } as const;
-  // A camera reads any QR code, and one that is too long to be ours is simply not found.
-  const params = z.object({ code: textSchema(1000) });
+  const params = z.object({ code: textSchema(LONGEST_SCAN) });
 
   app.get(
     '/customers/by-code/:code',

@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { createDatabase, dropDatabase } from '@/dev/database';
+import { LOGINS } from '@/dev/logins';
+import { eventually } from '@/test/eventually';
+import { addCustomer, addStation } from '@/test/server/builders';
+import { clientOf } from '@/test/server/client';
+import { lineOf, saleOf } from '@/test/server/records';
+import { runEntry, startServerProcess } from '@/test/server/serverProcess';
+import { useServer } from '@/test/server/useServer';
+import { transaction } from './database/connect';
+import { migrateDatabase } from './migrate';
+import { readSettings } from './settings';
+
+const server = useServer();
+
+test('a missing setting stops the start with its name', async () => {
+  expect(await runEntry('main', { DATABASE_URL: '' }).ended).toEqual({ code: 1, output: 'Setting DATABASE_URL: is missing\n' });
+});
+
+test.each([
+  [{ DATABASE_URL: 'mysql://user:hunter2@host' }, 'DATABASE_URL'],
+  [{ PORT: 'eighty' }, 'PORT'],
+  [{ TRUSTED_PROXIES: 'true' }, 'TRUSTED_PROXIES'],
+  [{ SMTP_URL: 'smtp://user:hunter2@127.0.0.1' }, 'MAIL_FROM'],
+])('%j is refused by the name %s, without its value', (env, name) => {
+  const read = () => readSettings({ DATABASE_URL: server.databaseUrl, ...env });
+  expect(read).toThrow(`Setting ${name}:`);
+  expect(read).not.toThrow('hunter2');
+});
+
+test('servers that start together on an empty database all migrate it', async () => {
+  const name = `pumpside_test_${randomUUID().slice(0, 8)}`;
+  const url = await createDatabase(name);
+  const outcomes = await Promise.allSettled([url, url, url].map(migrateDatabase));
+  await dropDatabase(name);
+  expect(outcomes).toEqual(Array(3).fill({ status: 'fulfilled' }));
+});
+
+test('a stop signal lets the push under way finish', async () => {
+  const [{ till, goods }, customer] = [await addStation(server), await addCustomer(server)];
+  const { url, stop, output } = await startServerProcess({ DATABASE_URL: server.databaseUrl });
+  const body = JSON.stringify(till.item('sale', saleOf(till, { lines: [lineOf(goods)], customer })));
+
+  const { reply, ended } = await transaction(server.db, async tx => {
+    await tx.$client.query('select from customer where id = $1 for update', [customer.id]);
+    const reply = fetch(`${url}/sync/outbox`, {
+      method: 'POST',
+      headers: { ...till.credentials, 'content-type': 'application/json' },
+      body,
+    });
+    const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    await eventually(async () => expect(await server.query(waiting)).toHaveLength(1)).finally(() => void stop());
+    await eventually(() => expect(output()).toContain('Finishing'));
+    return { reply, ended: stop() };
+  });
+  expect([(await reply).status, (await ended).code]).toEqual([200, 0]);
+});
+
+test('admin:create makes an administrator without a station, once, and only with a sound password', async () => {
+  function create(password) {
+    const { child, ended } = runEntry('createAdmin', { DATABASE_URL: server.databaseUrl }, ['--id', 'Owner', '--name', 'Test Owner']);
+    child.stdin.end(`${password}\n`);
+    return ended;
+  }
+  const { password } = LOGINS.admin;
+  expect(await create('short')).toEqual({ code: 1, output: expect.stringContaining('password:') });
+  expect(await create(password)).toEqual({ code: 0, output: expect.not.stringContaining(password) });
+  expect(await create(LOGINS.cashier.password)).toEqual({ code: 1, output: 'The employee ID owner is taken.\n' });
+  expect((await clientOf(server).post('/auth/login', { employeeId: 'owner', password })).body).toMatchObject({
+    role: 'admin',
+    stationId: null,
+  });
+});
