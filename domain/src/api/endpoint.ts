@@ -11,6 +11,8 @@ export interface Endpoint {
   summary: string;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** For a body above the server's usual limit. */
+  maxBytes?: number;
   reply: z.ZodType;
   /** It may take minutes, so a till waits for it. */
   slow?: true;

@@ -6,6 +6,9 @@ import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizz
 import { editVersion, generatedId, instant, serialId, stamp } from '../database/columns';
 import { station } from '../stations/schema';
 
+/** A product's name as `searchKey` folds it: its search key without the barcode. */
+export const productNameKey = sql<string>`regexp_replace(search_key, ' [^ ]*$', '')`;
+
 /** What every station shares. */
 export const product = pgTable(
   'product',
@@ -27,7 +30,14 @@ export const product = pgTable(
     version: editVersion(),
     createdAt: stamp(),
   },
-  table => [index('product_order').on(table.searchKey, table.id), index('product_search').using('gin', sql`search_key gin_trgm_ops`)]
+  table => [
+    index('product_order').on(table.searchKey, table.id),
+    index('product_search').using('gin', sql`search_key gin_trgm_ops`),
+    index('product_name').on(productNameKey),
+    index('product_grades')
+      .on(table.searchKey, table.id)
+      .where(sql`kind = 'fuel'`),
+  ]
 );
 
 /** A station's range. Its tills get exactly the products that have a row here, so a row is made inactive and never deleted. */
@@ -48,6 +58,7 @@ export const stationProduct = pgTable(
   },
   table => [
     primaryKey({ columns: [table.stationId, table.productId] }),
+    index('station_product_sellers').on(table.productId),
     index('station_product_changed').on(table.stationId, table.updatedAt),
   ]
 );

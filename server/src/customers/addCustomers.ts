@@ -35,9 +35,13 @@ export function contactColumns({ name, email = null, phone = null }: Contact): {
 
 /** Creates customers without points. A taken card code or phone violates `customer_card` or `customer_phone`. */
 export async function addCustomers(tx: Transaction, wanted: readonly NewCustomer[]): Promise<Pick<Customer, 'id' | 'cardCode'>[]> {
-  const rows = wanted.map(({ id = randomUUID(), cardCode = newCardCode(), tier = 'basic', blocked = false, ...contact }) => {
+  const rows = wanted.map(({ id = randomUUID(), cardCode: brought, tier = 'basic', blocked = false, ...contact }) => {
     const { shared, details } = contactColumns(contact);
-    return { shared: { ...shared, id, cardCode: codeKey(cardCode), tier, blocked }, details: { ...details, customerId: id } };
+    const importedCard = brought === undefined ? null : codeKey(brought);
+    return {
+      shared: { ...shared, id, cardCode: importedCard ?? newCardCode(), tier, blocked },
+      details: { ...details, customerId: id, importedCard },
+    };
   });
   await insertMany(
     tx,

@@ -26,6 +26,9 @@ export const customer = pgTable(
     uniqueIndex('customer_phone')
       .on(table.phone)
       .where(sql`phone is not null`),
+    index('customer_blocked')
+      .on(table.id)
+      .where(sql`blocked`),
     index('customer_changed').on(table.updatedAt),
   ]
 );
@@ -41,12 +44,17 @@ export const customerDetails = pgTable(
     email: text(),
     /** As it was typed. */
     phone: text(),
+    /** The card that an import brought. The same file still finds the customer once that card has been replaced. */
+    importedCard: text(),
     searchKey: text().notNull(),
     createdAt: stamp(),
   },
   table => [
     index('customer_order').on(table.searchKey, table.customerId),
     index('customer_search').using('gin', sql`search_key gin_trgm_ops`),
+    index('customer_imported_card')
+      .on(table.importedCard)
+      .where(sql`imported_card is not null`),
     index('customer_email')
       .on(table.email)
       .where(sql`email is not null`),

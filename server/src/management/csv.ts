@@ -1,4 +1,6 @@
 import type { CsvFile } from '@pumpside/domain/api/endpoint';
+import type { Instant } from '@pumpside/domain/fields';
+import { wallTimeIn } from '@pumpside/domain/period';
 import Papa from 'papaparse';
 
 /** papaparse's own pattern lets a formula through if it has a line break in it. */
@@ -8,3 +10,6 @@ const FORMULA = /^(\s*[=+\-@]|[\t\r])/;
 export function csvFile(name: string, titles: string[], rows: (string | number | null)[][]): CsvFile {
   return { name: `${name}.csv`, text: `${Papa.BYTE_ORDER_MARK}${Papa.unparse([titles, ...rows], { escapeFormulae: FORMULA })}\r\n` };
 }
+
+/** Local time, in the form that spreadsheets read as a date. */
+export const csvTime = (timeZone: string, at: Instant): string => wallTimeIn(timeZone, at).replace('T', ' ');

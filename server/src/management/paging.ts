@@ -4,6 +4,9 @@ import { and, asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 const PAGE_SIZE = 50;
 
+/** For a query that serves both a list and a single record. */
+export const NO_CURSOR = sql<string>`''`;
+
 interface Keyset {
   /** Select it as `cursor`. */
   cursor: SQL<string>;
@@ -44,4 +47,11 @@ export function matching(foldedText: SQLWrapper, search: string = ''): SQL | und
     return word.length > 2 ? sql`${foldedText} like ${`%${rest}`}` : sql`(${foldedText} like ${rest} or ${foldedText} like ${`% ${rest}`})`;
   });
   return and(...conditions);
+}
+
+/** Every word of the search is in one of the columns, whatever its letter case. No index helps, so it suits one record's entries. */
+export function mentioning(columns: SQLWrapper[], search: string = ''): SQL | undefined {
+  return and(
+    ...(search.match(/\S+/g) ?? []).map(word => sql`concat_ws(' ', ${sql.join(columns, sql`, `)}) ilike ${`%${literally(word)}%`}`)
+  );
 }

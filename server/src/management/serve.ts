@@ -8,7 +8,7 @@ export type RequestTo<Route extends Endpoint> = Omit<FastifyRequest, 'params' | 
 /** Answers a declared endpoint. The handler's request has passed its access and its schemas. */
 export function serve<Route extends Endpoint>(
   app: FastifyInstance,
-  { method, path, access, summary, query, body, reply }: Route,
+  { method, path, access, summary, query, body, maxBytes, reply }: Route,
   handle: (request: RequestTo<Route>) => Promise<ReplyOf<Route>>
 ): void {
   const params = Array.from(path.matchAll(PATH_PARAMETER), ([, name]) => [name, idSchema]);
@@ -16,6 +16,7 @@ export function serve<Route extends Endpoint>(
     method,
     url: path,
     config: { access },
+    bodyLimit: maxBytes,
     schema: {
       summary,
       ...(params.length > 0 && { params: z.object(Object.fromEntries(params)) }),

@@ -66,6 +66,12 @@ export const coupon = pgTable(
   table => [
     index('coupon_changed').on(table.updatedAt),
     index('coupon_of_batch').on(table.batchId, table.code),
+    index('coupon_single')
+      .on(table.createdAt, table.code)
+      .where(sql`batch_id is null`),
+    index('coupon_spent')
+      .on(table.batchId)
+      .where(sql`used_at is not null`),
     index('coupon_customer')
       .on(table.customerId)
       .where(sql`customer_id is not null`),

@@ -1,0 +1,12 @@
+import { parse } from 'csv-parse/sync';
+import { csvFile } from './csv';
+
+const readBack = cell => parse(csvFile('export', ['Title'], [[cell]]).text, { bom: true })[1][0];
+
+test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nsecond line', ' =1+1', '\t=1'])('%j stays text', cell => {
+  expect(readBack(cell)).toBe(`'${cell}`);
+});
+
+test.each(['Café, "large"', 'A-1', '12.50'])('%j is left as it is', cell => {
+  expect(readBack(cell)).toBe(cell);
+});
