@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/Button';
-import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { Dialog } from '@/shared/components/Dialog';
+import { DiscardDialog } from '@/shared/components/DiscardDialog';
 import { Notice } from '@/shared/components/Notice';
 import { Page } from '@/shared/components/Page';
 import { Column } from '@/shared/components/Stack';
@@ -33,16 +33,7 @@ function SaveBar<Values extends FieldValues, Output>({ editor, saveLabel, labels
       <Dialog open={Boolean(clashes?.length) && !putOff} title={t('management:conflict.dialog')} onClose={() => setPutOff(true)}>
         <ConflictNotice clashes={clashes ?? []} labels={labels} show={show} />
       </Dialog>
-      <ConfirmDialog
-        open={discard.open}
-        destructive
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
-        onConfirm={() => discard.answer(true)}
-        onCancel={() => discard.answer(false)}
-      />
+      <DiscardDialog question={discard} />
     </Column>
   );
 }

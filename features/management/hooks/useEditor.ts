@@ -9,7 +9,7 @@ import { showToast } from '@/shared/hooks/toast';
 import { useAction } from '@/shared/hooks/useAction';
 import { errorText } from '@/shared/locales/errorText';
 import { mergeEdits } from '../mergeEdits';
-import { useUnsavedChanges, type DiscardQuestion } from './useUnsavedChanges';
+import { useUnsavedChanges, type DiscardQuestion } from '@/shared/hooks/useUnsavedChanges';
 
 interface Options<Values extends FieldValues, Output> {
   schema: z.ZodType<Output, Values>;

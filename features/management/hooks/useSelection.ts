@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { useState } from 'react';
-import { leaveEdits } from './useUnsavedChanges';
+import { leaveEdits } from '@/shared/hooks/useUnsavedChanges';
 
 export interface Selection<Key> {
   current: Key | null;

@@ -2,7 +2,7 @@ import { hasRole } from '@pumpside/domain/staff';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { leaveEdits } from '@/features/management/hooks/useUnsavedChanges';
+import { leaveEdits } from '@/shared/hooks/useUnsavedChanges';
 import { useShift } from '@/features/shifts/hooks/useShift';
 import { useOperator } from '@/features/sign-in/hooks/useOperator';
 import { useSession } from '@/features/sign-in/hooks/useSession';
