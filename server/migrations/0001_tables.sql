@@ -116,6 +116,7 @@ CREATE TABLE "customer_details" (
 	"name" text NOT NULL,
 	"email" text,
 	"phone" text,
+	"imported_card" text,
 	"search_key" text NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT date_trunc('milliseconds', clock_timestamp()) NOT NULL
 );
@@ -168,6 +169,15 @@ CREATE TABLE "hold" (
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "import_file" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"station_id" text NOT NULL,
+	"sheets" jsonb NOT NULL,
+	"done" integer DEFAULT 0 NOT NULL,
+	"total" integer DEFAULT 0 NOT NULL,
+	"uploaded_at" timestamp(3) with time zone DEFAULT date_trunc('milliseconds', clock_timestamp()) NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "account_entry" (
 	"account_id" text NOT NULL,
 	"kind" text NOT NULL,
@@ -203,6 +213,13 @@ CREATE TABLE "points_entry" (
 	"at" timestamp(3) with time zone NOT NULL,
 	"posted_at" timestamp(3) with time zone DEFAULT date_trunc('milliseconds', clock_timestamp()) NOT NULL,
 	CONSTRAINT "points_entry_customer_id_revision_pk" PRIMARY KEY("customer_id","revision")
+);
+--> statement-breakpoint
+CREATE TABLE "applied_request" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"hash" text NOT NULL,
+	"outcome" jsonb,
+	"applied_at" timestamp(3) with time zone DEFAULT date_trunc('milliseconds', clock_timestamp()) NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "dispute" (
@@ -518,13 +535,18 @@ CREATE INDEX "price_history" ON "price" USING btree ("product_id","station_id","
 CREATE INDEX "price_scheduled" ON "price" USING btree ("station_id","valid_from") WHERE valid_from > created_at;--> statement-breakpoint
 CREATE INDEX "product_order" ON "product" USING btree ("search_key","id");--> statement-breakpoint
 CREATE INDEX "product_search" ON "product" USING gin (search_key gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "product_name" ON "product" USING btree (regexp_replace(search_key, ' [^ ]*$', ''));--> statement-breakpoint
+CREATE INDEX "product_grades" ON "product" USING btree ("search_key","id") WHERE kind = 'fuel';--> statement-breakpoint
+CREATE INDEX "station_product_sellers" ON "station_product" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "station_product_changed" ON "station_product" USING btree ("station_id","updated_at");--> statement-breakpoint
 CREATE INDEX "account_customer" ON "account" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "account_changed" ON "account" USING btree ("updated_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "customer_phone" ON "customer" USING btree ("phone") WHERE phone is not null;--> statement-breakpoint
+CREATE INDEX "customer_blocked" ON "customer" USING btree ("id") WHERE blocked;--> statement-breakpoint
 CREATE INDEX "customer_changed" ON "customer" USING btree ("updated_at");--> statement-breakpoint
 CREATE INDEX "customer_order" ON "customer_details" USING btree ("search_key","customer_id");--> statement-breakpoint
 CREATE INDEX "customer_search" ON "customer_details" USING gin (search_key gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "customer_imported_card" ON "customer_details" USING btree ("imported_card") WHERE imported_card is not null;--> statement-breakpoint
 CREATE INDEX "customer_email" ON "customer_details" USING btree ("email") WHERE email is not null;--> statement-breakpoint
 CREATE INDEX "flag_station" ON "flag" USING btree ("station_id","resolved_at","raised_at");--> statement-breakpoint
 CREATE INDEX "flag_sale" ON "flag" USING btree ("sale_id");--> statement-breakpoint
@@ -540,6 +562,8 @@ CREATE INDEX "dispute_station" ON "dispute" USING btree ("station_id","state","r
 CREATE INDEX "dispute_sale" ON "dispute" USING btree ("sale_id");--> statement-breakpoint
 CREATE INDEX "coupon_changed" ON "coupon" USING btree ("updated_at");--> statement-breakpoint
 CREATE INDEX "coupon_of_batch" ON "coupon" USING btree ("batch_id","code");--> statement-breakpoint
+CREATE INDEX "coupon_single" ON "coupon" USING btree ("created_at","code") WHERE batch_id is null;--> statement-breakpoint
+CREATE INDEX "coupon_spent" ON "coupon" USING btree ("batch_id") WHERE used_at is not null;--> statement-breakpoint
 CREATE INDEX "coupon_customer" ON "coupon" USING btree ("customer_id") WHERE customer_id is not null;--> statement-breakpoint
 CREATE INDEX "discount_rule_changed" ON "discount_rule" USING btree ("station_id","updated_at");--> statement-breakpoint
 CREATE INDEX "takings_shift" ON "takings" USING btree ("shift_id");--> statement-breakpoint
