@@ -1,3 +1,9 @@
+import { AccountDispenseScreen } from '@/features/accounts/screens/AccountDispenseScreen';
+import { TopUpScreen } from '@/features/accounts/screens/TopUpScreen';
+import { CouponScanScreen } from '@/features/loyalty/screens/CouponScanScreen';
+import { CustomerCardScreen } from '@/features/loyalty/screens/CustomerCardScreen';
+import { CustomerIdentifyScreen } from '@/features/loyalty/screens/CustomerIdentifyScreen';
+import { EnrollScreen } from '@/features/loyalty/screens/EnrollScreen';
 import type { Registry } from '../Registry';
 
 declare module '@/shared/navigation/routes' {
@@ -11,4 +17,13 @@ declare module '@/shared/navigation/routes' {
   }
 }
 
-export const loyalty: Registry = {};
+export const loyalty: Registry = {
+  routes: {
+    CustomerIdentify: CustomerIdentifyScreen,
+    CustomerCard: CustomerCardScreen,
+    Enroll: EnrollScreen,
+    CouponScan: CouponScanScreen,
+    AccountDispense: AccountDispenseScreen,
+    TopUp: TopUpScreen,
+  },
+};
