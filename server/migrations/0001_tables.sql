@@ -178,6 +178,13 @@ CREATE TABLE "import_file" (
 	"uploaded_at" timestamp(3) with time zone DEFAULT date_trunc('milliseconds', clock_timestamp()) NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "account_day" (
+	"account_id" text NOT NULL,
+	"day" date NOT NULL,
+	"volume" bigint NOT NULL,
+	CONSTRAINT "account_day_account_id_day_pk" PRIMARY KEY("account_id","day")
+);
+--> statement-breakpoint
 CREATE TABLE "account_entry" (
 	"account_id" text NOT NULL,
 	"kind" text NOT NULL,
@@ -557,7 +564,6 @@ CREATE INDEX "hold_customer" ON "hold" USING btree ("customer_id");--> statement
 CREATE INDEX "hold_account" ON "hold" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "hold_coupons" ON "hold" USING gin ("coupon_codes") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "account_entry_time" ON "account_entry" USING btree ("account_id","at");--> statement-breakpoint
-CREATE INDEX "account_entry_day" ON "account_entry" USING btree ("account_id","day","volume") WHERE volume <> 0;--> statement-breakpoint
 CREATE INDEX "dispute_station" ON "dispute" USING btree ("station_id","state","raised_at");--> statement-breakpoint
 CREATE INDEX "dispute_sale" ON "dispute" USING btree ("sale_id");--> statement-breakpoint
 CREATE INDEX "coupon_changed" ON "coupon" USING btree ("updated_at");--> statement-breakpoint

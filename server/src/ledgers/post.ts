@@ -40,6 +40,10 @@ const money = statement<{ posting: AccountPosting }, Posted>(
        as given ("accountId" text, amount bigint, volume bigint, day date, "productId" text, plate text, odometer int, ${GIVEN})
      where id = "accountId"
      returning given.*, balance, revision
+   ),
+   drawn as (
+     insert into account_day select "accountId", day, volume from moved where volume <> 0
+     on conflict (account_id, day) do update set volume = account_day.volume + excluded.volume
    )
    insert into account_entry (account_id, amount, balance_after, volume, day, product_id, plate, odometer, ${COLUMNS})
    select "accountId", amount, balance, coalesce(volume, 0), day, "productId", plate, odometer, ${VALUES} from moved

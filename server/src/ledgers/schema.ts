@@ -1,5 +1,4 @@
 import type { Actor } from '@pumpside/domain/staff';
-import { sql } from 'drizzle-orm';
 import { date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { account, customer } from '../customers/schema';
 import { instant, money, stamp, whole } from '../database/columns';
@@ -51,11 +50,12 @@ export const accountEntry = pgTable(
     odometer: integer(),
     ...entryColumns(),
   },
-  table => [
-    primaryKey({ columns: [table.accountId, table.revision] }),
-    index('account_entry_time').on(table.accountId, table.at),
-    index('account_entry_day')
-      .on(table.accountId, table.day, table.volume)
-      .where(sql`volume <> 0`),
-  ]
+  table => [primaryKey({ columns: [table.accountId, table.revision] }), index('account_entry_time').on(table.accountId, table.at)]
+);
+
+/** The sum of each day's `volume` in the ledger, so that a fleet's thousandth fill of the day costs no more than its first. */
+export const accountDay = pgTable(
+  'account_day',
+  { accountId: text().notNull(), day: date().notNull(), volume: whole().notNull() },
+  table => [primaryKey({ columns: [table.accountId, table.day] })]
 );
