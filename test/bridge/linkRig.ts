@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import type { ControllerEvent, Preset } from '@pumpside/domain/link/controller';
 import { unitPrice } from '@pumpside/domain/money';
 import { WebSocket, type ClientOptions } from 'ws';
@@ -9,22 +11,13 @@ import { BridgeController } from '@/features/controller/services/BridgeControlle
 import { BridgeLink } from '@/features/controller/services/BridgeLink';
 import { systemClock, type Clock } from '@/shared/platform/Clock';
 import { memoryJournal } from '../doubles/memoryJournal';
+import { eventually } from '../eventually';
 
 const cleanUps: (() => unknown)[] = [];
 export const afterTest = (cleanUp: () => unknown) => void cleanUps.unshift(cleanUp);
 afterEach(async () => {
   for (const cleanUp of cleanUps.splice(0)) await cleanUp();
 });
-
-export async function eventually(assertion: () => unknown, patienceMs = 20_000) {
-  for (const end = performance.now() + patienceMs; ; await sleep(5)) {
-    try {
-      return await assertion();
-    } catch (error) {
-      if (performance.now() > end) throw error;
-    }
-  }
-}
 
 const presetOf = (mode: Preset['mode'], value: number | null) => ({
   authorizationId: randomUUID(),
@@ -85,4 +78,10 @@ export async function connectTill(bridge: { port: number; key: string }, options
   const till = startLink(bridge, options);
   await till.untilLink('connected');
   return till;
+}
+
+export async function scratchDirectory() {
+  const directory = await mkdtemp(path.join(tmpdir(), 'pumpside-bridge-'));
+  afterTest(() => rm(directory, { recursive: true, force: true }));
+  return directory;
 }

@@ -15,7 +15,7 @@ const KEY = 'current';
  */
 export class PriceBoard {
   private readonly sending = new Mutex();
-  private sent: NozzlePrice[] = [];
+  private failing = false;
   /** A later pull that changed no price is worth remembering, but not worth a write. */
   private latest = 0;
   private stopChecking: Cancel | null = null;
@@ -51,10 +51,15 @@ export class PriceBoard {
       .runExclusive(async () => {
         const grades = this.list?.grades ?? [];
         const prices = grades.flatMap(grade => grade.nozzles.map(place => ({ ...place, unitPrice: priceAt(grade, clock.now()) })));
-        if (driver.nozzles().length === 0 || isDeepStrictEqual(prices, this.sent)) return;
-        await driver.setPrices(prices);
-        this.sent = prices;
+        const installed = driver.nozzles();
+        const differs = ({ pumpNo, nozzleNo, unitPrice }: NozzlePrice): boolean =>
+          installed.some(nozzle => nozzle.pumpNo === pumpNo && nozzle.nozzleNo === nozzleNo && nozzle.unitPrice !== unitPrice);
+        if (prices.some(differs)) await driver.setPrices(prices);
+        this.failing = false;
       })
-      .catch((err: unknown) => log.warn({ err }, 'The prices did not reach the controller, and will be sent again'));
+      .catch((err: unknown) => {
+        if (!this.failing) log.warn({ err }, 'The prices did not reach the controller, and will be sent again');
+        this.failing = true;
+      });
   }
 }

@@ -1,6 +1,7 @@
 import { START_TIMEOUT_MS } from '@pumpside/domain/link/controller';
-import { connectTill, eventually, fillUp, openForecourt, prepay, refusal } from '@/test/bridge/linkRig';
+import { connectTill, fillUp, openForecourt, prepay, refusal } from '@/test/bridge/linkRig';
 import { manualClock } from '@/test/doubles/manualClock';
+import { eventually } from '@/test/eventually';
 
 async function station(options = {}) {
   const forecourt = await openForecourt(options);
