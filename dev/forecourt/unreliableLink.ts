@@ -13,12 +13,10 @@ export interface UnreliableLink extends Listening {
 interface Options {
   port?: number;
   host?: string;
-  /** Sees every byte in both directions, as a stranger on the network would. */
-  tap?(bytes: Buffer): void;
 }
 
 /** The station's network: a relay to a port on this machine that can be stalled or cut. Without a target it turns connections away. */
-export async function startUnreliableLink(target: () => number | undefined, { port, host, tap }: Options = {}): Promise<UnreliableLink> {
+export async function startUnreliableLink(target: () => number | undefined, { port, host }: Options = {}): Promise<UnreliableLink> {
   const sockets = new Set<Socket>();
   const held: (() => void)[] = [];
   let state: UnreliableLink['state'] = 'up';
@@ -27,10 +25,7 @@ export async function startUnreliableLink(target: () => number | undefined, { po
     const pass = (action: () => void): void => (state === 'stalled' ? void held.push(action) : action());
     sockets.add(from);
     from.setNoDelay();
-    from.on('data', bytes => {
-      tap?.(bytes);
-      pass(() => to.write(bytes));
-    });
+    from.on('data', bytes => pass(() => to.write(bytes)));
     from.on('error', () => from.destroy());
     from.on('close', () => {
       sockets.delete(from);
