@@ -1,5 +1,6 @@
 import { BridgeController } from '@/features/controller/services/BridgeController';
 import { BridgeLink } from '@/features/controller/services/BridgeLink';
+import { ControllerSetup } from '@/features/controller/services/ControllerSetup';
 import type { FuelController } from '@/features/controller/services/FuelController';
 import { NetworkPrinters } from '@/features/controller/services/NetworkPrinters';
 import { PricePublisher } from '@/features/controller/services/PricePublisher';
@@ -8,6 +9,7 @@ import type { WithSession } from './session';
 
 export interface WithController extends WithSession {
   controller: FuelController;
+  controllerSetup: ControllerSetup;
   stationKey: StationKeyService;
   bridgeLink: BridgeLink;
   pricePublisher: PricePublisher;
@@ -20,9 +22,11 @@ export const tables: string[] = [];
 export function wire(base: WithSession & { controller?: FuelController }): WithController {
   const stationKey = new StationKeyService(base);
   const deps = { ...base, stationKey, bridgeLink: new BridgeLink({ ...base, stationKey }) };
+  const controller = base.controller ?? new BridgeController(deps);
   return {
     ...deps,
-    controller: base.controller ?? new BridgeController(deps),
+    controller,
+    controllerSetup: new ControllerSetup({ ...deps, controller }),
     pricePublisher: new PricePublisher(deps),
     networkPrinters: new NetworkPrinters(deps),
   };

@@ -5,7 +5,7 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { SessionService } from '@/features/sign-in/services/SessionService';
-import type { StationCache } from '@/features/sync/services/StationCache';
+import type { SyncService } from '@/features/sync/services/SyncService';
 import { wentUnanswered } from '@/shared/api/errors';
 import type { Cancel } from '@/shared/platform/Clock';
 import type { Core } from '@/shared/platform/Core';
@@ -17,7 +17,7 @@ const PATH = '/station/controller-key';
 const keptSchema = z.object({ deviceId: z.string(), key: stationKeySchema, typedBy: actorSchema.nullable() });
 type KeyState = { key: string | null; typedBy: Actor | null };
 
-type Deps = Pick<Core, 'secrets' | 'api' | 'log'> & { session: SessionService; stationCache: StationCache };
+type Deps = Pick<Core, 'secrets' | 'api' | 'log'> & { session: SessionService; sync: SyncService };
 
 /** The key that pairs tills with the bridge. It is typed once, and the station's other tills fetch it from the server. */
 export class StationKeyService {
@@ -35,10 +35,10 @@ export class StationKeyService {
   }
 
   start(): void {
-    const { api, stationCache } = this.deps;
+    const { api, sync } = this.deps;
     this.subscriptions = [
       api.access.subscribe(() => this.exchange()),
-      stationCache.store.subscribe((now, before) => now.pulledAt !== before.pulledAt && this.exchange()),
+      sync.store.subscribe(({ running, error }) => !running && !error && this.exchange()),
     ];
     void this.exchange();
   }
