@@ -33,7 +33,8 @@ export function Keypad({ onKey, onOtherCharacter, onSubmit, decimal = false }: P
   useKeys(event => {
     if (isInTextField(event) || event.ctrlKey || event.metaKey || event.altKey) return false;
     if (event.key === 'Enter' && onSubmit && !isOnControl(event)) {
-      onSubmit();
+      // A held Enter would run on through the next screen and confirm its payment.
+      if (!event.repeat) onSubmit();
       return true;
     }
     const key = ROWS.flat().find(known => known === event.key.replace(',', '.'));

@@ -39,7 +39,7 @@ export function TopBar({ title, onBack, middle, actions }: TopBarProps): ReactNo
       <View style={styles.bar}>
         {onBack && <IconButton variant="bar" icon="arrow-left" label={t('back')} onPress={onBack} />}
         <View style={[middle ? styles.titleBeside : styles.fill, !onBack && styles.inset]}>
-          <Text role="heading" variant="strong" weight="bold" color={colors.onFill} numberOfLines={1}>
+          <Text role="heading" aria-level={1} variant="strong" weight="bold" color={colors.onFill} numberOfLines={1}>
             {title ?? shared.station ?? t('appName')}
           </Text>
           {shared.whoAndWhere ? (

@@ -19,7 +19,8 @@ function usePinCheck(role: Role, submit: (employeeId: string, pin: string) => Pr
   const employeeId = staff.find(({ id }) => staff.length === 1 || id === (picked ?? operator?.id))?.id ?? null;
 
   const check = useAction(submit);
-  const wait = employeeId === null ? 0 : pinGuard.waitFor(employeeId);
+  // A delay shows only once it is stored, so that a restart at the sight of it cannot undo it.
+  const wait = employeeId === null || check.busy ? 0 : pinGuard.waitFor(employeeId);
   useNow(wait > 0 ? 500 : null);
 
   return {
