@@ -4,7 +4,8 @@ import type { Sheet } from './openFile';
 import { readRows } from './readRows';
 import { matchTitles } from './titles';
 
-const SEPARATORS = [',', ';', '\t', '|'];
+/** The comma loses a tie, since it also occurs inside names and prices. */
+const SEPARATORS = ['\t', ';', '|', ','];
 const SHOWN = { columns: 200, characters: 80 };
 
 export interface Layout extends ImportLayout {
