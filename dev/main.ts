@@ -39,7 +39,6 @@ async function run(): Promise<void> {
   const pumpsPage = keep(await startPumpsPage(forecourt, ports.pumpsPage));
   const mail = keep(await startSmtpSink({ onMail: received => print(describeMail(received)) }));
   const isNew = await loadSampleStation(db, { controllerHost: address, controllerPort: forecourt.port, controllerKey: forecourt.key });
-  if (isNew) await loadHistory(db);
 
   const CORS_ORIGINS = ['localhost', '127.0.0.1'].map(host => `http://${host}:${ports.till}`).join();
   const server = keep(await buildServer({ db, settings: readSettings({ DATABASE_URL, CORS_ORIGINS, LOG_LEVEL: 'warn', ...mail.env }) }));
@@ -49,6 +48,8 @@ async function run(): Promise<void> {
   const serverUrl = `${phone ? 'https' : 'http'}://${address}:${ports.server}`;
   const interrupted = ['SIGINT', 'SIGTERM', 'SIGHUP'].map(signal => once(process, signal));
   const expo = keep(startExpo({ port: ports.till, phone: phone !== null, serverUrl }));
+  // Expo takes longer to start than this does to load.
+  if (isNew) await loadHistory(db, 28);
   void expo.ready.then(() => print(welcome({ ...options, serverUrl, pumpsPageUrl: pumpsPage.url, stationKey: forecourt.key })));
   await Promise.race([expo.ended, ...interrupted]);
 }

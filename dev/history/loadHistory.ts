@@ -22,7 +22,6 @@ import { anyOf, usualSale, type Range, type Start } from './visits';
 
 const { id: stationId, timeZone } = SAMPLE_STATION;
 
-const DAYS = 28;
 /** From Sunday on. */
 const SALES_BY_WEEKDAY = [18, 28, 26, 28, 32, 42, 34];
 /** An hour appears as often as it is busy. */
@@ -71,14 +70,14 @@ async function bindPastTill(db: Database, boundAt: Instant): Promise<PastTill> {
   return new PastTill(db, await boundDevice(db, id));
 }
 
-/** Gives the sample station four weeks of trade that end now, so that its reports have something to show. */
-export async function loadHistory(db: Database): Promise<void> {
+/** Gives the sample station days of trade that end now, so that its reports have something to show. */
+export async function loadHistory(db: Database, days: number): Promise<void> {
   const now = Date.now();
   const today = dayIn(timeZone, new Date(now).toISOString());
   const range = await transaction(db, prepareRange);
-  const till = await bindPastTill(db, instantIn(timeZone, addDays(today, -DAYS)));
+  const till = await bindPastTill(db, instantIn(timeZone, addDays(today, -days)));
 
-  for (let ago = DAYS; ago >= 0; ago--) {
+  for (let ago = days; ago >= 0; ago--) {
     const day = addDays(today, -ago);
     const midnight = Date.parse(instantIn(timeZone, day));
     const timeAt = (hour: number): Instant => new Date(Math.min(now, midnight + hour * 3_600_000)).toISOString();

@@ -38,7 +38,7 @@ export function deliveryOf({ nozzleNo, price }: Grade, finishedAt: Instant): Del
 /** An unpaid sale, priced as a till prices it. */
 export function visit(range: Range, start: Start, wants: { grade?: Grade; goods?: number; customer?: Customer }): Sale {
   const at = start.createdAt;
-  let sale = newSale(start);
+  let sale = { ...newSale(start), rules: range.rules };
   const fuel = range.products.find(({ id }) => id === wants.grade?.id);
   if (wants.grade && fuel) {
     const delivery = deliveryOf(wants.grade, at);

@@ -2,17 +2,32 @@ import type { AuditEntry } from '@pumpside/domain/api/audit';
 import type { Format } from '@/shared/locales/createFormat';
 import { i18n, textOf } from '@/shared/locales/i18n';
 
-type Unit = 'money' | 'litres' | 'unitPrice' | 'percent' | 'dateTime';
+type Unit = 'money' | 'litres' | 'piecePrice' | 'percent' | 'quantity' | 'count' | 'dateTime' | 'day';
 
 /** The log keeps figures as they are stored, and a field's name says which kind it holds. */
 const UNITS: Record<string, Unit> = {
   amount: 'money',
+  amountOff: 'money',
+  creditLimit: 'money',
+  minTotal: 'money',
+  dailyVolumeLimit: 'litres',
+  perLitreOff: 'piecePrice',
+  price: 'piecePrice',
+  percentOff: 'percent',
   taxRate: 'percent',
+  freeQuantity: 'quantity',
+  points: 'count',
+  validFrom: 'dateTime',
+  validTo: 'dateTime',
+  firstDay: 'day',
+  lastDay: 'day',
 };
 
 /** Where the words for a field's fixed values are. */
 const WORDS: Record<string, (value: string) => string> = {
   role: value => `sign-in:role.${value}`,
+  tier: value => `loyalty:tier.${value}`,
+  accountType: value => `loyalty:accountType.${value}`,
   matter: value => `attention:kind.${value}.title`,
 };
 

@@ -26,7 +26,7 @@ export function ShiftsSection(): ReactNode {
       renderItem={shift => (
         <ListRow
           title={format.dateTime(shift.openedAt)}
-          subtitle={`${format.money(shift.takings)} · ${shift.till} · ${shift.openedBy}`}
+          subtitle={`${format.money(shift.takings)} · ${shift.till}\n${shift.openedBy}`}
           trailing={<VarianceBadge variance={shift.variance} />}
           selected={shift.id === opened?.id}
           onPress={() => open(shift)}

@@ -22,7 +22,8 @@ export function TakingsSection(): ReactNode {
   const choice = usePeriod('last7Days');
   const query = choice.period;
   const takings = useServerData(readTakings, { query });
-  const { data: owed } = useServerData(readPointsOutstanding, {});
+  const { data: owed, refetch: refetchOwed } = useServerData(readPointsOutstanding, {});
+  const refetch = (): unknown => Promise.all([takings.refetch(), refetchOwed()]);
 
   const figuresOf = ({ totals, by }: TakingsReport): Figure[] => [
     { label: t('takings'), value: format.money(totals.takings), note: t('tax', totals) },
@@ -39,7 +40,7 @@ export function TakingsSection(): ReactNode {
   return (
     <Page width="page">
       <PeriodBar choice={choice} exporting={useExport(exportTakings, { query })} />
-      <Loaded query={takings}>
+      <Loaded query={{ data: takings.data, error: takings.error, refetch }}>
         {report => (
           <>
             <Notice tone="warning" message={report.disputes > 0 && t('disputes', { count: report.disputes })} action={review} />

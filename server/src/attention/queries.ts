@@ -2,8 +2,7 @@ import type { AttentionItem } from '@pumpside/domain/api/attention';
 import type { Page, PageQuery } from '@pumpside/domain/api/endpoint';
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../database/connect';
-import { keyset } from '../management/paging';
-import { searching } from '../office/search';
+import { keyset, mentioning } from '../management/paging';
 import { isoText } from '../pull/fields';
 import { attentionSources } from './sources';
 
@@ -43,7 +42,7 @@ export async function pageOfAttention(db: Queryable, stationId: string, which: S
       ${page.cursor} as cursor
     from (
       select item.* from (${attentionSources(stationId)}) as item ${joins}
-      where ${and(which, page.after, searching(query.search, receiptNumber, names, writeOff('plate')))}
+      where ${and(which, page.after, mentioning([receiptNumber, names, writeOff('plate')], query.search))}
       order by ${order} limit ${page.limit}
     ) as item ${joins}
     order by ${order}`);

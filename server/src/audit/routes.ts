@@ -3,9 +3,9 @@ import type { Page, PageQuery } from '@pumpside/domain/api/endpoint';
 import { and, between, eq, getTableColumns } from 'drizzle-orm';
 import { staffOf } from '../http/access';
 import type { Routes } from '../http/routes';
-import { keyset } from '../management/paging';
+import { csvTime } from '../management/csv';
+import { keyset, mentioning } from '../management/paging';
 import { serve } from '../management/serve';
-import { searching } from '../office/search';
 import { exportPeriod, stationPeriod, type StationPeriod } from '../reports/stationPeriod';
 import { auditEntry } from './schema';
 
@@ -13,7 +13,7 @@ export const auditRoutes: Routes = async (app, { db }) => {
   async function pageOfEntries({ stationId, first, last }: StationPeriod, query: PageQuery): Promise<Page<AuditEntry>> {
     const { id, at, actorName, action, subjectName } = auditEntry;
     const page = keyset([at, id], query, 'desc');
-    const wanted = searching(query.search, actorName, action, subjectName);
+    const wanted = mentioning([actorName, action, subjectName], query.search);
     const rows = await db
       .select({ ...getTableColumns(auditEntry), cursor: page.cursor })
       .from(auditEntry)
@@ -28,7 +28,7 @@ export const auditRoutes: Routes = async (app, { db }) => {
   serve(app, exportAudit, async request => {
     const period = await stationPeriod(db, staffOf(request), request.query);
     return exportPeriod('audit', period, query => pageOfEntries(period, query), {
-      Time: entry => period.clockAt(entry.at),
+      Time: entry => csvTime(period.timeZone, entry.at),
       Employee: entry => entry.actorName,
       Action: entry => entry.action,
       Subject: entry => entry.subjectName,

@@ -49,9 +49,9 @@ export function matching(foldedText: SQLWrapper, search: string = ''): SQL | und
   return and(...conditions);
 }
 
-/** Every word of the search is in one of the columns, whatever its letter case. No index helps, so it suits one record's entries. */
+/** Every word of the search is in one of the columns, whatever its case or accents. No index helps, so it suits a short list. */
 export function mentioning(columns: SQLWrapper[], search: string = ''): SQL | undefined {
-  return and(
-    ...(search.match(/\S+/g) ?? []).map(word => sql`concat_ws(' ', ${sql.join(columns, sql`, `)}) ilike ${`%${literally(word)}%`}`)
-  );
+  const text = sql`concat_ws(' ', ${sql.join(columns, sql`, `)})`;
+  const folded = sql`lower(regexp_replace(normalize(${text}, nfd), '[\\u0300-\\u036f]', '', 'g') collate "und-x-icu")`;
+  return and(...(searchKey(search).match(/\S+/g) ?? []).map(word => sql`strpos(${folded}, ${word}) > 0`));
 }

@@ -6,7 +6,7 @@ import { transaction } from '../database/connect';
 import { only } from '../database/statement';
 import { staffOf } from '../http/access';
 import type { Routes } from '../http/routes';
-import { csvFile } from '../management/csv';
+import { csvFile, csvTime } from '../management/csv';
 import { serve, type RequestTo } from '../management/serve';
 import { pageOfShifts } from './shifts';
 import { exportPeriod, stationPeriod } from './stationPeriod';
@@ -41,9 +41,9 @@ export const reportRoutes: Routes = async (app, { db }) => {
     const period = await stationPeriod(db, staffOf(request), request.query);
     return exportPeriod('shifts', period, query => pageOfShifts(db, period, query), {
       Till: shift => shift.till,
-      Opened: shift => period.clockAt(shift.openedAt),
+      Opened: shift => csvTime(period.timeZone, shift.openedAt),
       'Opened by': shift => shift.openedBy,
-      Closed: shift => shift.closedAt && period.clockAt(shift.closedAt),
+      Closed: shift => shift.closedAt && csvTime(period.timeZone, shift.closedAt),
       'Closed by': shift => shift.closedBy,
       Sales: shift => shift.sales,
       Takings: shift => hundredths(shift.takings),

@@ -2,8 +2,7 @@ import type { Page, PageQuery } from '@pumpside/domain/api/endpoint';
 import type { ShiftRow } from '@pumpside/domain/api/reports';
 import { and, eq, gte, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../database/connect';
-import { keyset } from '../management/paging';
-import { searching } from '../office/search';
+import { keyset, mentioning } from '../management/paging';
 import { shift } from '../shifts/schema';
 import { employee } from '../staff/schema';
 import { device } from '../stations/schema';
@@ -36,7 +35,7 @@ export async function pageOfShifts(db: Queryable, { stationId, first, last }: St
         eq(shift.stationId, stationId),
         lte(openedAt, last),
         or(isNull(closedAt), gte(closedAt, first)),
-        searching(query.search, ...Object.values(names)),
+        mentioning(Object.values(names), query.search),
         page.after
       )
     )

@@ -1,12 +1,10 @@
 import type { CsvFile, Page, PageQuery } from '@pumpside/domain/api/endpoint';
 import type { Instant } from '@pumpside/domain/fields';
-import { boundsIn, wallTimeIn, type Period } from '@pumpside/domain/period';
-import { eq } from 'drizzle-orm';
+import { boundsIn, type Period } from '@pumpside/domain/period';
 import type { Queryable } from '../database/connect';
-import { only } from '../database/statement';
 import { HttpError } from '../http/errors';
 import { csvFile } from '../management/csv';
-import { station } from '../stations/schema';
+import { stationOf, type Manager } from '../management/records';
 
 const MOST_EXPORTED = 50_000;
 
@@ -15,13 +13,12 @@ export interface StationPeriod extends Period {
   stationId: string;
   first: Instant;
   last: Instant;
-  /** What the station's clocks showed, as a spreadsheet reads it. */
-  clockAt(at: Instant): string;
+  timeZone: string;
 }
 
-export async function stationPeriod(db: Queryable, { stationId }: { stationId: string }, { from, to }: Period): Promise<StationPeriod> {
-  const { timeZone } = only(await db.select({ timeZone: station.timeZone }).from(station).where(eq(station.id, stationId)));
-  return { stationId, from, to, ...boundsIn(timeZone, { from, to }), clockAt: at => wallTimeIn(timeZone, at).replace('T', ' ') };
+export async function stationPeriod(db: Queryable, manager: Manager, { from, to }: Period): Promise<StationPeriod> {
+  const { id: stationId, timeZone } = await stationOf(db, manager);
+  return { stationId, timeZone, from, to, ...boundsIn(timeZone, { from, to }) };
 }
 
 /** A whole list as a file. One that is too long is refused, never cut short. */

@@ -1,62 +1,69 @@
 import type { TakingsReport, TakingsRow } from '@pumpside/domain/api/reports';
+import { groupsOf, sumBy } from '@pumpside/domain/counter/sums';
 import type { Period } from '@pumpside/domain/period';
 import { paymentSchema } from '@pumpside/domain/sale/payment';
 import { and, between, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../database/connect';
-import { only } from '../database/statement';
 import { dispute } from '../outbox/schema';
 import { takings } from './schema';
 
-const sumOf = (figure: SQLWrapper): SQL<number> => sql`coalesce(sum(${figure}), 0)::bigint`;
+const METHODS = paymentSchema.shape.method.options;
+const FIGURES = ['sales', 'takings', 'volume'] as const;
+const TOTALS = [...METHODS, 'tax', 'discounts', 'pointsRedeemed', 'voided', 'returned', 'writtenOff', 'volumeWrittenOff'] as const;
 
-function sumsOf<Name extends keyof typeof takings.$inferSelect>(...names: Name[]): Record<Name, SQL<number>> {
-  return Object.fromEntries(names.map(name => [name, sumOf(takings[name])])) as Record<Name, SQL<number>>;
+function each<Name extends string, Value>(names: readonly Name[], valueOf: (name: Name) => Value): Record<Name, Value> {
+  return Object.fromEntries(names.map(name => [name, valueOf(name)])) as Record<Name, Value>;
 }
 
-export const figureFields = { ...sumsOf('sales', 'volume'), takings: sumOf(sql`cash + card + client_account + commercial_account`) };
+const sumOf = (figure: SQLWrapper): SQL<number> => sql`coalesce(sum(${figure}), 0)::bigint`;
 
-const METHODS = paymentSchema.shape.method.options;
-
-const totalFields = {
-  ...figureFields,
-  ...sumsOf(...METHODS, 'tax', 'discounts', 'pointsRedeemed', 'voided', 'returned', 'writtenOff', 'volumeWrittenOff'),
+export const figureFields = {
+  sales: sumOf(takings.sales),
+  takings: sumOf(sql`cash + card + client_account + commercial_account`),
+  volume: sumOf(takings.volume),
 };
 
+function addedUp(rows: TakingsRow[]): TakingsRow[] {
+  return groupsOf(rows, row => row.key).map(group => ({ ...group[0], ...each(FIGURES, name => sumBy(group, row => row[name])) }));
+}
+
 const largestFirst = (rows: TakingsRow[]): TakingsRow[] =>
-  rows.filter(row => row.sales !== 0 || row.takings !== 0).sort((a, b) => b.takings - a.takings);
+  addedUp(rows)
+    .filter(row => row.sales !== 0 || row.takings !== 0)
+    .sort((a, b) => b.takings - a.takings);
 
 /** Run it on one snapshot, or a sale that arrives meanwhile is in some of the figures only. */
 export async function takingsReport(db: Queryable, stationId: string, { from, to }: Period): Promise<TakingsReport> {
-  const inPeriod = and(eq(takings.stationId, stationId), between(takings.day, from, to));
-  const by = (column: PgColumn, own: { name?: SQL<string | null>; takings?: SQL<number> } = {}): Promise<TakingsRow[]> =>
-    db
-      .select({
-        ...figureFields,
-        key: sql<string>`${column}::text`,
-        name: own.name ?? sql<null>`null`,
-        takings: own.takings ?? figureFields.takings,
-      })
-      .from(takings)
-      .where(inPeriod)
-      .groupBy(column)
-      .orderBy(column);
+  const { day, hour, operatorId, gradeId } = takings;
+  const inPeriod = and(eq(takings.stationId, stationId), between(day, from, to));
+  const days = await db
+    .select({ key: day, ...figureFields, ...each(TOTALS, name => sumOf(takings[name])) })
+    .from(takings)
+    .where(inPeriod)
+    .groupBy(day)
+    .orderBy(day);
+  // These three have few combinations, so one pass over the period serves them all.
+  const cells = await db
+    .select({
+      ...{ hour, operatorId, gradeId, ...figureFields, fuelAmount: sumOf(takings.fuelAmount) },
+      grade: sql<string | null>`(select name from product where id = grade_id)`,
+      cashier: sql<string | null>`(select display_name from employee where id = operator_id and station_id = ${stationId})`,
+    })
+    .from(takings)
+    .where(inPeriod)
+    .groupBy(hour, operatorId, gradeId)
+    .orderBy(hour);
 
-  const totals = only(await db.select(totalFields).from(takings).where(inPeriod));
+  const totals = each([...FIGURES, ...TOTALS], name => sumBy(days, row => row[name]));
+  const fuel = cells.filter(cell => cell.gradeId !== '');
   return {
     totals,
     by: {
-      day: await by(takings.day),
-      hour: await by(takings.hour),
-      grade: largestFirst(
-        await by(takings.gradeId, { name: sql`(select name from product where id = grade_id)`, takings: sumOf(takings.fuelAmount) })
-      ).filter(row => row.key !== ''),
+      day: days.map(row => ({ ...row, name: null })),
+      hour: addedUp(cells.map(cell => ({ ...cell, key: String(cell.hour), name: null }))),
+      grade: largestFirst(fuel.map(cell => ({ ...cell, key: cell.gradeId, name: cell.grade, takings: cell.fuelAmount }))),
       method: largestFirst(METHODS.map(key => ({ key, name: null, takings: totals[key], sales: 0, volume: 0 }))),
-      cashier: largestFirst(
-        await by(takings.operatorId, {
-          name: sql`(select display_name from employee where id = operator_id and station_id = ${stationId})`,
-        })
-      ),
+      cashier: largestFirst(cells.map(cell => ({ ...cell, key: cell.operatorId, name: cell.cashier }))),
     },
     disputes: await db.$count(dispute, and(eq(dispute.stationId, stationId), eq(dispute.state, 'open'))),
   };

@@ -4,9 +4,8 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { codeIsLive } from '../codes/redeemCode';
 import { mailedCode } from '../codes/schema';
 import type { Queryable } from '../database/connect';
-import { notFound } from '../http/errors';
-import { keyset } from '../management/paging';
-import { searching } from '../office/search';
+import { keyset, mentioning } from '../management/paging';
+import { found } from '../management/records';
 import { employee } from './schema';
 
 const invitation = and(
@@ -31,14 +30,12 @@ export async function pageOfStaff(db: Queryable, stationId: string, query: PageQ
     })
     .from(employee)
     .leftJoin(mailedCode, invitation)
-    .where(and(eq(employee.stationId, stationId), only, searching(query.search, displayName, id, email), page.after))
+    .where(and(eq(employee.stationId, stationId), only, mentioning([displayName, id, email], query.search), page.after))
     .orderBy(...page.order)
     .limit(page.limit);
   return page.pageOf(rows);
 }
 
 export async function requireMember(db: Queryable, stationId: string, id: string): Promise<StaffMember> {
-  const [member] = (await pageOfStaff(db, stationId, {}, eq(employee.id, id))).items;
-  if (!member) throw notFound();
-  return member;
+  return found((await pageOfStaff(db, stationId, {}, eq(employee.id, id))).items);
 }

@@ -5,9 +5,8 @@ import { transaction } from '../database/connect';
 import { staffOf } from '../http/access';
 import { notFound } from '../http/errors';
 import type { Routes } from '../http/routes';
-import { keyset } from '../management/paging';
+import { keyset, mentioning } from '../management/paging';
 import { serve } from '../management/serve';
-import { searching } from '../office/search';
 import { device } from './schema';
 
 export const deviceHasOpenShift = sql<boolean>`exists (
@@ -21,7 +20,7 @@ export const deviceRoutes: Routes = async (app, { db }) => {
     const rows = await db
       .select({ id, name, receiptPrefix, boundAt, lastContactAt, revokedAt, shiftOpen: deviceHasOpenShift, cursor: page.cursor })
       .from(device)
-      .where(and(eq(device.stationId, staffOf(request).stationId), searching(request.query.search, name, receiptPrefix), page.after))
+      .where(and(eq(device.stationId, staffOf(request).stationId), mentioning([name, receiptPrefix], request.query.search), page.after))
       .orderBy(...page.order)
       .limit(page.limit);
     return page.pageOf(rows);
