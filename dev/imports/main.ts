@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { isUnicode } from '@pumpside/domain/api/imports';
 import { HttpError } from '@pumpside/server/http/errors';
 import { previewOf } from './previewOf';
 
@@ -17,8 +18,7 @@ async function main(): Promise<void> {
     kind: values.customers ? 'customers' : 'products',
     encoding: values.encoding,
   });
-  if (!values.encoding && !/^(UTF|ASCII)/.test(encoding))
-    process.stderr.write(`Read as ${encoding}. If names look wrong, give --encoding.\n`);
+  if (!values.encoding && !isUnicode(encoding)) process.stderr.write(`Read as ${encoding}. If names look wrong, give --encoding.\n`);
   process.stdout.write(`${JSON.stringify(preview)}\n`);
   if (!readable) throw new Error(preview.problems.map(({ message }) => message).join('\n'));
 }

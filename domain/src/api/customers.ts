@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { accountSchema, customerSchema, tierSchema } from '../catalogue';
-import { instantSchema, nameSchema, noteSchema, uuidSchema } from '../fields';
+import { customerSchema, tierSchema } from '../catalogue';
+import { idSchema, instantSchema, nameSchema, noteSchema, uuidSchema } from '../fields';
 import { contactSchema } from '../loyalty/contact';
 import { endpoint, pageOf, pageQuerySchema, versionSchema } from './endpoint';
 
@@ -15,7 +15,7 @@ export type ListedCustomer = z.infer<typeof listedCustomerSchema>;
 
 export const managedCustomerSchema = listedCustomerSchema.extend({
   initials: customerSchema.shape.initials,
-  accounts: z.array(accountSchema.pick({ id: true, type: true, balance: true, blocked: true, vehiclePlates: true })),
+  accountIds: z.array(idSchema),
   version: versionSchema,
 });
 export type ManagedCustomer = z.infer<typeof managedCustomerSchema>;

@@ -7,6 +7,9 @@ export const MAX_IMPORT_ROWS = 200_000;
 /** The titles are looked for this far down. */
 export const TOP_ROWS = 30;
 
+/** Any other encoding is a guess, which the user should check. */
+export const isUnicode = (encoding: string): boolean => /^(UTF|ASCII)/.test(encoding);
+
 export const IMPORT_FIELDS = {
   products: ['name', 'price', 'barcode', 'taxRate', 'minimumAge', 'onSale', 'variant', 'variant2', 'variant3', 'group'],
   customers: ['name', 'firstName', 'lastName', 'email', 'phone', 'cardCode', 'tier', 'points', 'blocked'],
@@ -73,7 +76,7 @@ export type ImportLayout = z.infer<typeof layoutSchema>;
 export const importPreviewSchema = layoutSchema.extend({
   sheets: z.array(z.string()),
   counts: countsSchema,
-  /** The first good rows, as they were understood. */
+  /** The first good rows and the first whose names depend on the encoding, as they were understood. */
   firstRows: z.array(z.object({ row: z.int(), name: z.string(), details: z.array(z.string()), price: z.int().optional() })),
   /** The first thousand. */
   problems: z.array(problemSchema),

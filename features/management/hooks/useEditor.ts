@@ -17,6 +17,8 @@ interface Options<Values extends FieldValues, Output> {
   values: NoInfer<Values>;
   /** Sends the version that `values` came with. Resolving with false means that the user thought better of it. */
   save(edited: Output): Promise<unknown>;
+  /** Said in place of "Saved". */
+  done?: string;
   /** The refusals that belong beside a field, by their codes. */
   refusals?: Record<string, Path<NoInfer<Values>>>;
 }
@@ -45,6 +47,7 @@ export function useEditor<Values extends FieldValues, Output>({
   schema,
   values,
   save,
+  done,
   refusals,
 }: Options<Values, Output>): Editor<Values, Output> {
   const { t } = useTranslation();
@@ -64,7 +67,7 @@ export function useEditor<Values extends FieldValues, Output>({
     known.current.start = sent;
     restart(form, sent, form.getValues());
     setClashing(null);
-    showToast(t('saved'));
+    showToast(done ?? t('saved'));
   });
 
   useLayoutEffect(() => {

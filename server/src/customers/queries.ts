@@ -61,5 +61,5 @@ export async function readCustomer(db: Queryable, customerId: string): Promise<M
     .from(account)
     .where(eq(account.customerId, customerId))
     .orderBy(account.createdAt, account.id);
-  return { ...person, accounts };
+  return { ...person, accountIds: accounts.map(row => row.id) };
 }

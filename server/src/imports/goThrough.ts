@@ -4,7 +4,7 @@ import type { Importer } from './Importer';
 import type { Layout } from './layout';
 import { readRecords, tryRow } from './readRecords';
 
-const SHOWN = { firstRows: 10, problems: 1000 };
+const SHOWN = { firstRows: 5, problems: 1000 };
 
 type Findings = Pick<ImportPreview, 'counts' | 'firstRows' | 'problems'>;
 
@@ -16,7 +16,7 @@ interface Pass {
 }
 
 /** One pass over a file, a batch at a time. A preview and an import differ only in whether they write. */
-export async function goThrough<Item, Change>(
+export async function goThrough<Item extends { name: string }, Change>(
   tx: Transaction,
   importer: Importer<Item, Change>,
   { layout, write, onProgress }: Pass
@@ -35,7 +35,8 @@ export async function goThrough<Item, Change>(
         if (decision === 'unchanged') counts.unchanged += 1;
         else if (decision === 'added') added.push(record);
         else changes.push(decision);
-        if (firstRows.length < SHOWN.firstRows) firstRows.push({ row: record.row, ...importer.show(record) });
+        const room = SHOWN.firstRows * (/[^ -~]/.test(record.name) ? 2 : 1);
+        if (firstRows.length < room) firstRows.push({ row: record.row, ...importer.show(record) });
       });
     }
     if (write) await importer.write(tx, added, changes);

@@ -1,0 +1,68 @@
+import { changePrice, type ManagedProduct } from '@pumpside/domain/api/products';
+import { priceAt } from '@pumpside/domain/catalogue';
+import type { UnitPrice } from '@pumpside/domain/money';
+import { addDays, daySchema, instantIn } from '@pumpside/domain/period';
+import { isLargeJump } from '@pumpside/domain/priceJump';
+import { useRef, useState } from 'react';
+import { z } from 'zod';
+import { useCalendar } from '@/features/management/hooks/useCalendar';
+import { useEditor, type Editor } from '@/features/management/hooks/useEditor';
+import { useRequestId } from '@/features/management/hooks/useRequestId';
+import { useServer } from '@/features/management/hooks/useServer';
+import { typedUnitPrice } from '@/shared/forms/typed';
+
+export type PricedProduct = ManagedProduct & { price: UnitPrice };
+export const isPriced = (product: ManagedProduct): product is PricedProduct => product.price !== null;
+
+type PriceForm = Record<'price' | 'day' | 'time', string> & { when: 'now' | 'later' };
+
+const schema = z.discriminatedUnion('when', [
+  z.object({ when: z.literal('now'), price: typedUnitPrice }),
+  z.object({ when: z.literal('later'), price: typedUnitPrice, day: daySchema, time: z.iso.time() }),
+]);
+type Change = z.output<typeof schema>;
+
+interface PriceChange {
+  editor: Editor<PriceForm, Change>;
+  /** A large change that waits to be confirmed. */
+  jump: { before: number; after: number } | null;
+  answerJump(right: boolean): void;
+}
+
+export function usePriceChange(product: PricedProduct, onSaved: () => void): PriceChange {
+  const call = useServer();
+  const id = useRequestId();
+  const { today, timeZone } = useCalendar();
+  const [values] = useState<PriceForm>({ price: '', when: 'now', day: addDays(today, 1), time: '06:00' });
+  const [jump, setJump] = useState<PriceChange['jump']>(null);
+  const confirmed = useRef<number>(undefined);
+
+  const editor = useEditor({
+    schema: schema as z.ZodType<Change, PriceForm>,
+    values,
+    async save(change) {
+      const { price } = change;
+      const from = change.when === 'now' ? null : instantIn(timeZone, `${change.day}T${change.time}`);
+      const before = from === null ? product.price : priceAt(product, from);
+      const jumpConfirmed = confirmed.current === price;
+      if (!jumpConfirmed && isLargeJump(product.kind, before, price)) {
+        setJump({ before, after: price });
+        return false;
+      }
+      await call(changePrice, { params: { id: product.id }, body: { id, version: product.version, price, from, jumpConfirmed } });
+      onSaved();
+    },
+    refusals: { timeHasPassed: 'day', fuelIsFree: 'price' },
+  });
+
+  return {
+    editor,
+    jump,
+    answerJump(right) {
+      setJump(null);
+      if (!right) return;
+      confirmed.current = jump?.after;
+      void editor.submit();
+    },
+  };
+}
