@@ -1,5 +1,6 @@
 import { receivedSchema } from '@pumpside/domain/api/outbox';
 import { cataloguePageSchema, type CataloguePage } from '@pumpside/domain/api/pull';
+import type { Instant } from '@pumpside/domain/fields';
 import { z } from 'zod';
 import type { Transaction } from '@/shared/database/Database';
 import type { Core } from '@/shared/platform/Core';
@@ -24,7 +25,8 @@ const pageSchema = cataloguePageSchema.extend({
 export interface PullProgress {
   done: number;
   total: number;
-  finished: boolean;
+  /** The server's time, once the last page is stored. */
+  finishedAt: Instant | null;
 }
 
 /** Brings the server's records into the cache. Each page commits with its cursor, so a cut pull goes on where it stopped. */
@@ -40,7 +42,7 @@ export class CataloguePuller {
 
     if ((cursor.epoch ?? page.epoch) !== page.epoch || page.itemsReceived < expectedItems) {
       await this.followRestore(page);
-      return { done: 0, total: page.total, finished: false };
+      return { done: 0, total: page.total, finishedAt: null };
     }
     return db.write(tx => this.store(tx, cursor, page));
   }
@@ -69,7 +71,7 @@ export class CataloguePuller {
       await pullCursor.set(tx, { since: page.nextSince, page: null, stored: 0, epoch, sweeping: false });
     }
     await stationCache.publish(tx);
-    return { done, total: Math.max(done, page.total), finished: nextPage === null };
+    return { done, total: Math.max(done, page.total), finishedAt: nextPage === null ? page.serverTime : null };
   }
 
   /** The server has gone back to a backup: send it what it lacks, then take all of its records again. */

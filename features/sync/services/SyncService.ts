@@ -1,4 +1,6 @@
+import type { Instant } from '@pumpside/domain/fields';
 import { Refusal } from '@pumpside/domain/refusal';
+import EventEmitter from 'eventemitter3';
 import { createStore } from 'zustand/vanilla';
 import type { Access } from '@/shared/api/ApiClient';
 import type { Cancel } from '@/shared/platform/Clock';
@@ -22,6 +24,7 @@ type Deps = Pick<Core, 'db' | 'api' | 'clock' | 'network' | 'log'> & { outbox: O
 /** Decides when to sync: after each record, every five minutes, on reconnecting, after a backoff and on request. */
 export class SyncService {
   readonly store = createStore<SyncStatus>(() => ({ running: false, progress: null, error: null }));
+  readonly events = new EventEmitter<{ synced: [serverTime: Instant] }>();
   private rounds: Promise<void> | null = null;
   private wanted = false;
   private refreshWanted = false;
@@ -119,8 +122,8 @@ export class SyncService {
       await pusher.push(done =>
         this.store.setState({ progress: { direction: 'push', done, total: done + outbox.store.getState().pending } })
       );
-      const { finished, ...progress } = await puller.pullPage();
-      if (finished) return;
+      const { finishedAt, ...progress } = await puller.pullPage();
+      if (finishedAt) return void this.events.emit('synced', finishedAt);
       this.store.setState({ progress: { direction: 'pull', ...progress } });
     }
   }
