@@ -85,6 +85,7 @@ export function cashierAt(world, counter) {
       if (!till.session.store.getState().signedIn) await till.signInAs('cashier');
       if (till.operators.store.getState().locked || till.operators.store.getState().operator?.role !== 'supervisor')
         await till.actAs('supervisor');
+      if (till.corrections.store.getState().waiting) await cashier.correct(null);
       if (till.shifts.store.getState().shift) return;
       await till.shifts.open(10_000);
       counter.drawer = 10_000;

@@ -34,6 +34,13 @@ export class FillRecorder {
     await nozzleBook.save(tx, run ? await this.end(tx, run, { delivery }) : await this.adopt(tx, delivery, origin));
   }
 
+  /** For a delivery that this till asked about. The bridge tells anyone who asks, also once another till has taken it over. */
+  async recordIfOwn(tx: Transaction, delivery: Delivery): Promise<void> {
+    const { nozzleBook } = this.deps;
+    const run = nozzleBook.active(delivery.id);
+    if (run) await nozzleBook.save(tx, await this.end(tx, run, { delivery }));
+  }
+
   /** Completes a run's sale on what flowed, and returns the run for the caller to save. */
   async end(tx: Transaction, run: NozzleRun, outcome: Outcome): Promise<NozzleRun> {
     const { saleBook, reviews, newId } = this.deps;

@@ -47,7 +47,7 @@ export class PumpListener {
     const { controller, fueling, recorder, db } = this.deps;
     const { authorizationId, pumpNo, nozzleNo } = run;
     const answer = await controller.withdraw(nozzleIdOf(pumpNo, nozzleNo), authorizationId, { timedOut: run.state === 'error' });
-    if (answer.outcome === 'delivered') await db.write(tx => recorder.recordDelivery(tx, answer.delivery, 'prepaid'));
+    if (answer.outcome === 'delivered') await db.write(tx => recorder.recordIfOwn(tx, answer.delivery));
     else if (run.state === 'error' || answer.outcome === 'flowing') return;
     else if (nothingFlowed(run, answer)) await fueling.recordUnarmed(authorizationId);
     else await this.apply(authorizationId, { event: 'lost' });

@@ -87,7 +87,7 @@ export class StalledFills {
     if (!run || run.closedOn !== null) return sale;
 
     const answer = await this.withdraw(run);
-    if (answer.outcome === 'delivered') await db.write(tx => recorder.recordDelivery(tx, answer.delivery, 'prepaid'));
+    if (answer.outcome === 'delivered') await db.write(tx => recorder.recordIfOwn(tx, answer.delivery));
     if (answer.outcome === 'delivered' || answer.outcome === 'flowing') refuse('fuelStarted');
     if (!nothingFlowed(run, answer)) refuse('volumeUnknown');
     await db.write(async tx => {

@@ -93,6 +93,20 @@ test('a parked fill frees its pump and can be rung up once', async () => {
   await expect(till.reviews.ringUp(id)).rejects.toThrow('reviewClosed');
 });
 
+test('a till that was dead while its fill ended and was taken over records none of it', async () => {
+  const [owner, other] = [await rig.addTill(), await rig.addTill({ as: 'supervisor' })];
+  const sale = await owner.fillUp({ pump: 1 });
+  await owner.kill();
+  await rig.pumps.pump(1).deliver('10.00');
+  await eventually(() => expect(other.pumpBoard.tile(1).elsewhere[0].owner.connected).toBe(false));
+  await other.unpaidFills.takeOver(sale.fueling.authorizationId, { override: true });
+
+  await owner.restart();
+  await eventually(() => expect(owner.saleBook.open).toEqual([]));
+  await owner.pumpListener.inquire(sale.fueling);
+  expect([owner.saleBook.open, owner.reviews.store.getState().open]).toEqual([[], []]);
+});
+
 describe('another till takes over an unpaid fill', () => {
   async function unpaidFill() {
     const [owner, other] = [await rig.addTill(), await rig.addTill()];
