@@ -130,6 +130,9 @@ test('shift: a whole day adds up on the Z-report and on the server', async ({ ti
     await till.cutInternet();
     await till.sellGoods('Car wash');
     await shift.moveCash('Safe drop', '80', 'Notes');
+    await shift.button(/-000006 Cash/).click();
+    await expect(sales.receipt).toContainText(/Account top-up.*Change15\.00.*New balance€135\.00/);
+    await sales.done();
     await till.switchTo('supervisor');
     await sales.openSale('Car wash');
     await sales.voidSale();

@@ -18,7 +18,7 @@ export interface Meters {
   opening: readonly MeterReading[];
   closing: readonly MeterReading[];
   sharedPumps: readonly number[];
-  /** The deliveries that were under review before this shift. */
+  /** Deliveries that were pumped before this shift, and were then still unsettled or under review. */
   earlierDeliveryIds: readonly string[];
 }
 

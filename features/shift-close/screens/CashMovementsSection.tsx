@@ -1,4 +1,5 @@
 import { cashMovementSchema, type CashMovement } from '@pumpside/domain/counter/shift';
+import { receiptNumberText } from '@pumpside/domain/receiptNumber';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PrintFailureNotice } from '@/features/receipts/screens/PrintFailureNotice';
@@ -17,7 +18,7 @@ import { useZodForm } from '@/shared/forms/useZodForm';
 import { showToast } from '@/shared/hooks/toast';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useAppNavigation } from '@/shared/navigation/routes';
-import { useCashMovements } from '../hooks/useCashMovements';
+import { useCashMovements, useShiftTopUps } from '../hooks/useCashMovements';
 
 const schema = cashMovementSchema.pick({ kind: true, reason: true }).extend({ amount: typedDecimal(2, cashMovementSchema.shape.amount) });
 
@@ -37,6 +38,29 @@ function MovementRow({ movement: { id, saleId, kind, amount, reason, operator, a
       value={format.amount(kind === 'paidIn' ? amount : -amount)}
       onPress={() => navigation.navigate('Receipt', { subjectId: saleId ?? id })}
     />
+  );
+}
+
+function TopUpsCard(): ReactNode {
+  const { t } = useTranslation(['shift-close', 'receipts']);
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const topUps = useShiftTopUps();
+  if (topUps.length === 0) return null;
+  return (
+    <Card flush title={t('report.topUps')}>
+      {topUps.map(({ id, receiptNumber, method, amount, operator, at }) => (
+        <ListRow
+          key={id}
+          chevron
+          icon="wallet-plus-outline"
+          title={receiptNumberText(receiptNumber)}
+          subtitle={[t(`receipts:method.${method}`), format.time(at), operator.name].join(' · ')}
+          value={format.amount(amount)}
+          onPress={() => navigation.navigate('Receipt', { subjectId: id })}
+        />
+      ))}
+    </Card>
   );
 }
 
@@ -77,6 +101,7 @@ export function CashMovementsSection(): ReactNode {
           }
         </Loaded>
       </Card>
+      <TopUpsCard />
     </Page>
   );
 }

@@ -41,7 +41,7 @@ export class MeterWatch {
       );
     saleBook.events.on('settled', sale => noteFuel([sale]));
     this.cancels = [
-      shifts.store.subscribe(({ shift }) => shift && this.begin(shift.id)),
+      shifts.store.subscribe(() => this.followShift()),
       controller.store.subscribe((view, before) => this.watchPumps(view, before)),
       saleBook.store.subscribe(({ open }) => noteFuel(open)),
       reviews.store.subscribe(({ open }) =>
@@ -51,6 +51,7 @@ export class MeterWatch {
         )
       ),
     ];
+    this.followShift();
   }
 
   stop(): void {
@@ -67,7 +68,9 @@ export class MeterWatch {
     return this.notes.shiftId === this.deps.shifts.store.getState().shift?.id;
   }
 
-  private begin(shiftId: string): void {
+  private followShift(): void {
+    const shiftId = this.deps.shifts.store.getState().shift?.id;
+    if (!shiftId || this.inShift) return;
     const earlierDeliveryIds = this.deps.reviews.store.getState().open.map(({ delivery }) => delivery.id);
     this.save({ ...NO_METER_NOTES, shiftId, earlierDeliveryIds });
     void this.readOpening();
@@ -80,7 +83,12 @@ export class MeterWatch {
     // Fills that were replayed as the link came up are ahead in the queue, and count as use.
     await this.deps.db.read(async () => undefined);
     const fresh = readings.filter(({ pumpNo }) => this.awaitsOpening(pumpNo));
-    if (fresh.length > 0 && this.notes.shiftId === shiftId) this.save({ ...this.notes, opening: [...this.notes.opening, ...fresh] });
+    if (fresh.length === 0 || this.notes.shiftId !== shiftId) return;
+    // A fill that waits at the bridge is already on the meter, and may yet be taken over in this shift.
+    const { pumps } = this.deps.controller.store.getState();
+    const waiting = fresh.flatMap(({ pumpNo }) => pumps[pumpNo]?.deliveries ?? []).map(({ delivery }) => delivery.id);
+    const { opening, earlierDeliveryIds } = this.notes;
+    this.save({ ...this.notes, opening: [...opening, ...fresh], earlierDeliveryIds: [...new Set([...earlierDeliveryIds, ...waiting])] });
   }
 
   private awaitsOpening(pumpNo: number): boolean {
