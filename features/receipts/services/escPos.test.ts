@@ -37,3 +37,20 @@ test('accents, the minus and the euro sign print as themselves', () => {
   const { lines } = asPrinted(receiptEscPos(withRows({ label: 'Cre\u0300me brûlée', value: '−1\u202f234,50\u00a0€' }), 58, false));
   expect(lines).toContain('Crème brûlée         -1 234,50 €');
 });
+
+test('each script is sent in its own code page, also after a row in another', () => {
+  const labels = ['Crème €', 'Дизель', 'Crème €', 'Żółć Crème', 'Καφές', 'Crème €'];
+  const pages = { 16: 'windows-1252', 45: 'windows-1250', 46: 'windows-1251', 47: 'windows-1253', 51: 'windows-1257' };
+  const job = Buffer.from(receiptEscPos(withRows(...labels.map(label => ({ label }))), 80, false)).toString('latin1');
+  const runs = job
+    .split('\x1bt')
+    .slice(1)
+    .map(run => Buffer.from(run, 'latin1'));
+  const text = runs.map(run => new TextDecoder(pages[run[0]]).decode(run.subarray(1), { stream: true })).join('');
+  expect(
+    text
+      .split('\n\r')
+      .map(line => line.trim())
+      .slice(2, 8)
+  ).toEqual(labels);
+});

@@ -13,27 +13,31 @@ function newEncoder(paperWidth: PaperWidth): ReceiptPrinterEncoder {
     feedBeforeCut: 4,
     // The DOS code pages draw symbols on the control codes. There "←" is ESC, so a product named "←p" would open the drawer.
     codepageCandidates: ['windows1252', 'windows1250', 'windows1251', 'windows1253', 'windows1254', 'windows1257'],
-  })
-    .initialize()
-    .codepage('auto');
+  }).initialize();
 }
 
 /** No code page has the typographic minus, or accents apart from their letters. */
 const printable = (text: string): string => plainLine(text).normalize('NFC').replaceAll('−', '-');
 
+/** The encoder's search for a code page takes ten times as long as the rest, so Western text, which needs none, skips it. */
+const readyFor = (encoder: ReceiptPrinterEncoder, text: string): ReceiptPrinterEncoder =>
+  encoder.codepage(/^[ -ÿ€]*$/.test(text) ? 'windows1252' : 'auto');
+
+const addLine = (encoder: ReceiptPrinterEncoder, text: string): ReceiptPrinterEncoder => readyFor(encoder, text).line(text);
+
 function addCentred(encoder: ReceiptPrinterEncoder, bold: (string | undefined)[], plain: (string | null)[]): void {
   encoder.align('center').bold(true);
-  for (const text of bold) if (text) encoder.line(printable(text));
+  for (const text of bold) if (text) addLine(encoder, printable(text));
   encoder.bold(false);
-  for (const text of plain) if (text) encoder.line(printable(text));
+  for (const text of plain) if (text) addLine(encoder, printable(text));
   encoder.align('left');
 }
 
 function addRow(encoder: ReceiptPrinterEncoder, row: ReceiptRow): void {
-  const value = printable(row.value ?? '');
+  const [label, value] = [printable(row.label), printable(row.value ?? '')];
   const indent = row.style === 'detail' ? 2 : 0;
   const valueWidth = Math.min(value.length + 1, encoder.columns - MIN_LABEL_COLUMNS);
-  encoder
+  readyFor(encoder, label + value)
     .bold(row.style === 'strong' || row.style === 'total')
     .height(row.style === 'total' ? 2 : 1)
     .table(
@@ -41,7 +45,7 @@ function addRow(encoder: ReceiptPrinterEncoder, row: ReceiptRow): void {
         { width: encoder.columns - indent - valueWidth, marginLeft: indent },
         { width: valueWidth, align: 'right' },
       ],
-      [[printable(row.label), value]]
+      [[label, value]]
     )
     .height(1)
     .bold(false);
@@ -55,12 +59,12 @@ export function receiptEscPos(receipt: Receipt, paperWidth: PaperWidth, opensDra
   const rule = '-'.repeat(encoder.columns);
   if (opensDrawer) encoder.pulse();
   addCentred(encoder, [receipt.seller], receipt.sellerDetails);
-  addCentred(encoder.line(rule), [receipt.copyMark, receipt.title], [receipt.number]);
+  addCentred(addLine(encoder, rule), [receipt.copyMark, receipt.title], [receipt.number]);
   for (const { title, rows } of receipt.sections) {
-    encoder.line(rule);
+    addLine(encoder, rule);
     if (title) addRow(encoder, { label: title, style: 'strong' });
     for (const row of rows) addRow(encoder, row);
   }
-  if (receipt.footer.length > 0) addCentred(encoder.line(rule), [], receipt.footer);
+  if (receipt.footer.length > 0) addCentred(addLine(encoder, rule), [], receipt.footer);
   return encoder.cut('partial').encode();
 }

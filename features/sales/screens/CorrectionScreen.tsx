@@ -6,11 +6,11 @@ import { ReceiptPage } from '@/features/receipts/screens/ReceiptScreen';
 import { useHasRole } from '@/features/sign-in/hooks/useOperator';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Loaded } from '@/shared/components/Loaded';
+import { MoneyBanner } from '@/shared/components/MoneyBanner';
 import { Notice } from '@/shared/components/Notice';
 import { Screen } from '@/shared/components/Screen';
 import { useOpenTab, type ScreenProps } from '@/shared/navigation/routes';
 import { CardRefundForm } from '../components/CardRefundForm';
-import { RefundFigure } from '../components/RefundFigure';
 import { ReturnForm } from '../components/ReturnForm';
 import { VoidForm } from '../components/VoidForm';
 import { useCorrection, useUnpaidPump, useWaitingCardRefund } from '../hooks/useCorrection';
@@ -24,7 +24,7 @@ function Outcome({ sale, record }: { sale: Sale; record: SaleVoid }): ReactNode 
   const cash = record.refunds.find(({ method }) => method === 'cash');
   return (
     <ReceiptPage subjectId={sale.id}>
-      {cash && <RefundFigure label={t('outcome.cash')} amount={cash.amount} />}
+      {cash && <MoneyBanner tone="refund" icon="cash-refund" label={t('outcome.cash')} amount={cash.amount} />}
       <Notice
         tone="due"
         icon="gas-station"
