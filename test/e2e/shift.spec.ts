@@ -4,7 +4,7 @@ import { clientOf } from '../server/client';
 import { expect, test } from './fixtures';
 import { loyaltyScreens } from './screens/loyalty';
 import { keyIn } from './screens/payment';
-import { salesTab } from './screens/sales';
+import { rowsIn, salesTab } from './screens/sales';
 import { shiftScreens } from './screens/shift';
 
 const nozzle = (heading: string, litres: string[], moved: string) => [
@@ -189,7 +189,7 @@ test('shift: it cannot close while a nozzle is authorized or fueling, or its fil
   await shift.openSection('X and Z reports');
   await shift.button('Take an X-report').click();
   await expect(page.getByRole('main')).toContainText('Takings€17.99');
-  await expect(page.getByRole('main')).not.toContainText('117.99');
+  expect((await rowsIn(page.getByRole('main'))).join()).not.toMatch(/117\.99|Expected cash/);
   await shift.button('Done').click();
 
   await shift.openSection('Close shift');

@@ -2,7 +2,7 @@ import type { Receipt } from '@pumpside/domain/receipts/receipt';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/shared/components/Text';
-import { radius, size, space } from '@/shared/theme/tokens';
+import { radius, space } from '@/shared/theme/tokens';
 import { makeStyles } from '@/shared/theme/useTheme';
 import { ReceiptRows } from './ReceiptRows';
 
@@ -44,9 +44,6 @@ export const ReceiptPaper = memo(function ReceiptPaper({ receipt }: { receipt: R
 
 const useStyles = makeStyles(({ colors }) => ({
   paper: {
-    width: '100%',
-    maxWidth: size.dialog,
-    alignSelf: 'center',
     padding: space.md,
     borderRadius: radius.md,
     borderWidth: 1,

@@ -48,6 +48,10 @@ export const ReceiptRepository = {
     return (await reader.first('SELECT 1 FROM receipt WHERE id = ? AND printed', id)) !== null;
   },
 
+  async voidedSince(reader: Reader, { id, subjectId }: StoredReceipt): Promise<boolean> {
+    return (await reader.first(`SELECT 1 FROM receipt WHERE subject_id = ? AND id > ? AND kind = 'void'`, subjectId, id)) !== null;
+  },
+
   async markPrinted(tx: Transaction, id: number): Promise<void> {
     await tx.run('UPDATE receipt SET printed = 1 WHERE id = ?', id);
   },

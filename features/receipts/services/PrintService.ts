@@ -81,10 +81,13 @@ export class PrintService {
     await this.deps.documents.share({ name: `${receipt.number ?? receipt.title}.txt`, mimeType: 'text/plain', text: receiptText(receipt) });
   }
 
-  /** Once the original is on paper, any other is a copy. */
-  async asHandedOut({ id, receipt }: StoredReceipt): Promise<Receipt> {
-    const printed = await this.deps.db.read(reader => ReceiptRepository.wasPrinted(reader, id));
-    return printed ? { ...receipt, copyMark: i18n.t('paper.copy', { ns: 'receipts' }) } : receipt;
+  /** Once the original is on paper, any other is a copy. That of a voided sale must not pass for proof of purchase. */
+  asHandedOut(stored: StoredReceipt): Promise<Receipt> {
+    const marked = (mark: 'copy' | 'voidedCopy'): Receipt => ({ ...stored.receipt, copyMark: i18n.t(`paper.${mark}`, { ns: 'receipts' }) });
+    return this.deps.db.read(async reader => {
+      if (await ReceiptRepository.voidedSince(reader, stored)) return marked('voidedCopy');
+      return (await ReceiptRepository.wasPrinted(reader, stored.id)) ? marked('copy') : stored.receipt;
+    });
   }
 
   /** Only the last customer can still be waiting for change, so only their job may open the drawer. */

@@ -164,3 +164,11 @@ test('without a printer, only Print opens the dialog, and whatever follows the o
     { name: `${stored.receipt.number}.txt`, mimeType: 'text/plain', text: expect.stringMatching(/COPY[^]+Coffee +2\.50/) },
   ]);
 });
+
+test('the receipt of a voided sale says so, also on its first print', async () => {
+  const till = await rig.addTill({ as: 'supervisor' });
+  const { id } = await till.sellGoods('Coffee');
+  await till.corrections.voidSale(id, { reason: 'Spilt', fuel: 'ringUp' });
+  for (const stored of await till.receipts.about(id)) await till.printing.print(stored);
+  expect(till.printed.map(html => html.match(/(?<=<h2>)[^<]+/g))).toEqual([['COPY OF A VOIDED SALE', 'Receipt'], ['Void']]);
+});

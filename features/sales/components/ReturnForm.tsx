@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
+import { DiscardDialog } from '@/shared/components/DiscardDialog';
 import { Notice } from '@/shared/components/Notice';
 import { Page } from '@/shared/components/Page';
 import { TextField } from '@/shared/forms/TextField';
 import { useZodForm } from '@/shared/forms/useZodForm';
 import type { Action } from '@/shared/hooks/useAction';
+import { useUnsavedChanges } from '@/shared/hooks/useUnsavedChanges';
 import type { ReturnOrder } from '../repositories/CorrectionRepository';
 import type { SaleDetails } from '../services/SaleHistory';
 import { RefundPlan } from './RefundPlan';
@@ -25,9 +27,10 @@ export function ReturnForm({
   action: Action<[ReturnOrder]>;
 }): ReactNode {
   const { t } = useTranslation('sales');
-  const { control, handleSubmit } = useZodForm(schema, { reason: '' });
+  const { control, handleSubmit, formState } = useZodForm(schema, { reason: '' });
   const [picks, setPicks] = useState<ReturnPicks>({});
   const priced = Object.values(picks).some(Boolean) ? priceReturn(sale, returns, picks, () => '') : null;
+  const discarding = useUnsavedChanges(formState.isDirty || priced !== null);
 
   const footer = (
     <Button
@@ -54,6 +57,7 @@ export function ReturnForm({
         <TextField control={control} name="reason" label={t('reason')} />
       </Card>
       {priced && <RefundPlan {...priced} />}
+      <DiscardDialog question={discarding} />
     </Page>
   );
 }

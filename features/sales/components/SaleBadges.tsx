@@ -10,16 +10,14 @@ const SYNC_LOOKS = {
   failed: { tone: 'danger', icon: 'alert-circle-outline' },
 } as const;
 
-type Props = Pick<SaleSummary, 'state' | 'settlement' | 'writeOffKind' | 'returnCount' | 'syncState'>;
-
-export function SaleBadges({ state, settlement, writeOffKind, returnCount, syncState }: Props): ReactNode {
+export function SaleBadges({ state, writeOffKind, returnCount, refundLeft, syncState }: SaleSummary): ReactNode {
   const { t } = useTranslation(['sales', 'receipts']);
   return (
     <>
       {state === 'voided' && <Badge tone="danger" label={t('badge.voided')} />}
       {writeOffKind && <Badge label={t(`receipts:title.${writeOffKind}`)} />}
       {returnCount > 0 && <Badge tone="refund" label={t('badge.returned')} />}
-      {settlement === 'refundUnclaimed' && <Badge tone="refund" label={t('badge.refundLeft')} />}
+      {refundLeft === 1 && <Badge tone="refund" label={t('badge.refundLeft')} />}
       <Badge {...SYNC_LOOKS[syncState]} label={t(`badge.${syncState}`)} />
     </>
   );

@@ -15,7 +15,7 @@ import type { SaleDetails } from '../services/SaleHistory';
 import { OnPumpBadge, SaleBadges } from './SaleBadges';
 
 /** A sale as it stands now: each line at its price after discounts, with what has come back. */
-export function SaleLines({ details: { sale, returns, syncState } }: { details: SaleDetails }): ReactNode {
+export function SaleLines({ details: { sale, returns, summary } }: { details: SaleDetails }): ReactNode {
   const { t } = useTranslation(['sales', 'receipts']);
   const format = useFormat();
   const returnedLines = returns.flatMap(({ lines }) => lines);
@@ -40,11 +40,7 @@ export function SaleLines({ details: { sale, returns, syncState } }: { details: 
           {[format.dateTime(sale.settledAt ?? sale.createdAt), sale.operator.name].join(' · ')}
         </Text>
         <Row wrap gap="xs">
-          {sale.receiptNumber ? (
-            <SaleBadges {...sale} writeOffKind={sale.writeOff?.kind ?? null} returnCount={returns.length} syncState={syncState} />
-          ) : (
-            <OnPumpBadge settlement={sale.settlement} />
-          )}
+          {summary ? <SaleBadges {...summary} /> : <OnPumpBadge settlement={sale.settlement} />}
         </Row>
       </Column>
       {sale.lines.map(line => (

@@ -6,12 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
+import { DiscardDialog } from '@/shared/components/DiscardDialog';
 import { Notice } from '@/shared/components/Notice';
 import { Page } from '@/shared/components/Page';
 import { ChoiceField } from '@/shared/forms/ChoiceField';
 import { TextField } from '@/shared/forms/TextField';
 import { useZodForm } from '@/shared/forms/useZodForm';
 import type { Action } from '@/shared/hooks/useAction';
+import { useUnsavedChanges } from '@/shared/hooks/useUnsavedChanges';
 import type { VoidOrder } from '../repositories/CorrectionRepository';
 import type { SaleDetails } from '../services/SaleHistory';
 import { RefundPlan } from './RefundPlan';
@@ -22,7 +24,8 @@ const schema = z.object({ reason: reasonSchema, fuel: fuelSchema });
 
 export function VoidForm({ details, action }: { details: SaleDetails; action: Action<[VoidOrder]> }): ReactNode {
   const { t } = useTranslation('sales');
-  const { control, handleSubmit, watch } = useZodForm(schema, { reason: '', fuel: 'ringUp' });
+  const { control, handleSubmit, watch, formState } = useZodForm(schema, { reason: '', fuel: 'ringUp' });
+  const discarding = useUnsavedChanges(formState.isDirty);
   const { sale, voidObstacle } = details;
   const fuel = fuelLineOf(sale);
   const submit = handleSubmit(order => action.run(order));
@@ -53,6 +56,7 @@ export function VoidForm({ details, action }: { details: SaleDetails; action: Ac
         pointsTakenBack={sale.pointsEarned}
       />
       <SaleLines details={details} />
+      <DiscardDialog question={discarding} />
     </Page>
   );
 }

@@ -65,7 +65,7 @@ function OwnActions({ details: { sale, voidObstacle, returnable } }: { details: 
 function Details({ details, saleActions, receiptActions }: { details: SaleDetails } & SaleDetailExtras): ReactNode {
   const { t } = useTranslation('sales');
   const openTab = useOpenTab();
-  const { sale, receipts, syncState, syncError } = details;
+  const { sale, receipts, syncError } = details;
   const [chosenId, setChosenId] = useState<number>();
   const stored = receipts.find(({ id }) => id === chosenId) ?? receipts.at(-1);
   const footer = stored && (
@@ -79,11 +79,7 @@ function Details({ details, saleActions, receiptActions }: { details: SaleDetail
 
   return (
     <Page width="page" footer={footer}>
-      <Notice
-        title={t('detail.refused')}
-        message={syncState === 'failed' && syncError}
-        action={{ label: t('detail.openSync'), onPress: () => openTab('Sync') }}
-      />
+      <Notice title={t('detail.refused')} message={syncError} action={{ label: t('detail.openSync'), onPress: () => openTab('Sync') }} />
       <Row wrap gap="md" align="flex-start">
         <Column style={styles.half}>
           <SaleLines details={details} />

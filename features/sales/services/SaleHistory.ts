@@ -6,7 +6,6 @@ import { receiptNumberText } from '@pumpside/domain/receiptNumber';
 import type { Sale } from '@pumpside/domain/sale/sale';
 import { ReceiptRepository, type StoredReceipt } from '@/features/receipts/repositories/ReceiptRepository';
 import type { ShiftService } from '@/features/shifts/services/ShiftService';
-import type { SyncState } from '@/features/sync/repositories/OutboxRepository';
 import type { Core } from '@/shared/platform/Core';
 import { CorrectionRepository } from '../repositories/CorrectionRepository';
 import { SaleHistoryRepository, type SaleSummary } from '../repositories/SaleHistoryRepository';
@@ -16,7 +15,8 @@ export interface SaleDetails {
   sale: Sale;
   returns: GoodsReturn[];
   receipts: StoredReceipt[];
-  syncState: SyncState;
+  /** Null until the sale is settled. */
+  summary: SaleSummary | null;
   syncError: string | null;
   voidObstacle: CorrectionRefusal | null;
   returnable: ReturnableLine[];
@@ -42,13 +42,12 @@ export class SaleHistory {
       const sale = await SaleRepository.find(reader, saleId);
       if (!sale) return null;
       const returns = await CorrectionRepository.returnsOf(reader, saleId);
-      const unsent = await SaleHistoryRepository.unsent(reader, saleId);
       return {
         sale,
         returns,
         receipts: await ReceiptRepository.about(reader, saleId),
-        syncState: unsent?.state ?? 'synced',
-        syncError: unsent?.error ?? null,
+        summary: await SaleHistoryRepository.summary(reader, saleId),
+        syncError: await SaleHistoryRepository.failure(reader, saleId),
         voidObstacle: voidObstacle(sale, returns, shifts.store.getState().shift?.id),
         returnable: returnableLines(sale, returns),
       };

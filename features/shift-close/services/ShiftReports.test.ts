@@ -115,8 +115,10 @@ test('cash movements count in the drawer, and an unclaimed refund is paid out on
   expect((await till.shiftReports.closeShift(0)).expectedCash).toBe(9550);
 
   await till.shifts.open(1000);
+  expect(await till.saleHistory.list('000001', 1)).toMatchObject([{ refundLeft: 1 }]);
   expect(await till.cashMovements.claimRefund(id)).toMatchObject({ kind: 'paidOut', amount: 201, saleId: id });
   await expect(till.cashMovements.claimRefund(id)).rejects.toThrow('alreadyClaimed');
+  expect(await till.saleHistory.list('000001', 1)).toMatchObject([{ refundLeft: 0 }]);
   expect((await till.shiftReports.closeShift(0)).expectedCash).toBe(799);
   await eventually(() => expect(till.outbox.store.getState()).toEqual({ pending: 0, failed: 0 }));
 });
