@@ -10,6 +10,11 @@ import type { DispenseQuote } from '../services/DispenseService';
 
 const UNKNOWN = '–';
 
+function whyNothing({ account, amount, volume, online }: AccountAllowance): 'reserved' | 'dailyLimitReached' | 'noFunds' {
+  if (volume === 0) return account.volumeUsed < (account.dailyVolumeLimit ?? 0) ? 'reserved' : 'dailyLimitReached';
+  return amount < account.balance + (online ? account.creditLimit : 0) ? 'reserved' : 'noFunds';
+}
+
 /** What the pump will stop at, and which limit says so. It keeps its height while the figures load, so nothing moves beneath it. */
 export function PresetCard({ allowance, quote }: { allowance: AccountAllowance | undefined; quote: DispenseQuote | null }): ReactNode {
   const { t } = useTranslation('accounts');
@@ -17,7 +22,7 @@ export function PresetCard({ allowance, quote }: { allowance: AccountAllowance |
   const nothing = quote?.volume === 0;
   const reason = (): string => {
     if (!quote) return t(allowance ? 'preset.chooseProduct' : 'preset.checking');
-    if (nothing) return t(quote.setBy === 'dailyRemaining' ? 'preset.dailyLimitReached' : 'preset.noFunds');
+    if (nothing && allowance) return t(`preset.${whyNothing(allowance)}`);
     return t(`preset.setBy.${quote.setBy}`);
   };
   const leftToday = allowance && (allowance.volume === null ? t('preset.unlimited') : format.litres(allowance.volume));

@@ -18,11 +18,15 @@ export function TopUpCash({ amount, steps }: { amount: Cents; steps: TopUpSteps 
   const [typed, setTyped] = useState(decimalText(amount, 2));
   const given = parseCents(typed) ?? cents(0);
   const confirm = (): unknown => steps.payCash(amount, given);
+  // The way back lies where Cash was, so that a double tap cannot confirm.
+  const footer = (
+    <>
+      <Button grow large variant="outline" label={t('topUp.changeAmount')} onPress={steps.changeAmount} />
+      <Button grow large variant="pay" label={t('common:confirm')} busy={steps.busy} onPress={confirm} />
+    </>
+  );
   return (
-    <Page
-      width={short ? 'page' : 'dialog'}
-      footer={<Button grow large variant="pay" label={t('common:confirm')} busy={steps.busy} onPress={confirm} />}
-    >
+    <Page width={short ? 'page' : 'dialog'} footer={footer}>
       <AmountEntry
         label={t('topUp.given')}
         value={typed}

@@ -38,10 +38,9 @@ const theOnly = <Item>(items: readonly Item[]): Item | null => (items.length ===
 export function useDispense(account: Account, from: { pumpNo?: number; nozzleId?: string }, onAuthorized: (sale: Sale) => void): Dispense {
   const { dispense, guard, pumpBoard, stationCache } = useServices();
   const station = useStore(stationCache.store);
-  const grades = station.fuels.filter(
-    ({ id, active }) => active && account.allowedProductIds.includes(id) && station.nozzles.some(({ productId }) => productId === id)
-  );
-  const nozzles = station.nozzles.filter(({ productId }) => grades.some(({ id }) => id === productId));
+  const allowed = station.fuels.filter(({ id, active }) => active && account.allowedProductIds.includes(id));
+  const nozzles = station.nozzles.filter(({ productId }) => allowed.some(({ id }) => id === productId));
+  const grades = [...new Set(nozzles.flatMap(({ productId }) => allowed.filter(({ id }) => id === productId)))];
 
   const { control, handleSubmit } = useZodForm(dispenseFormSchema, {
     plate: theOnly(account.vehiclePlates),

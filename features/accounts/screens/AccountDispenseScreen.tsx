@@ -6,6 +6,7 @@ import { CustomerAvatar } from '@/features/loyalty/components/CustomerAvatar';
 import { TwoColumns } from '@/features/loyalty/components/TwoColumns';
 import { useAttachedCustomerId } from '@/features/loyalty/hooks/useAttachCustomer';
 import { useCustomerCard } from '@/features/loyalty/hooks/useCustomerCard';
+import { KeyboardScanner } from '@/features/scanner/components/KeyboardScanner';
 import { Button } from '@/shared/components/Button';
 import { Choices } from '@/shared/components/Choices';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -16,6 +17,7 @@ import { Screen } from '@/shared/components/Screen';
 import { Column, Row } from '@/shared/components/Stack';
 import { showToast } from '@/shared/hooks/toast';
 import { useFormat } from '@/shared/hooks/useFormat';
+import { useLayout } from '@/shared/hooks/useLayout';
 import { useNow } from '@/shared/hooks/useNow';
 import { useOpenTab, type Routes, type ScreenProps } from '@/shared/navigation/routes';
 import { DispenseFields } from '../components/DispenseFields';
@@ -25,7 +27,8 @@ import { useDispense } from '../hooks/useDispense';
 type From = NonNullable<Routes['AccountDispense']>;
 
 export function AccountDispenseScreen({ route, navigation }: ScreenProps<'AccountDispense'>): ReactNode {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation(['accounts', 'loyalty']);
+  const { wide } = useLayout();
   // Authorizing takes the customer out of the cart while this screen is still closing.
   const [customerId] = useState(useAttachedCustomerId());
   const query = useCustomerCard(customerId);
@@ -38,7 +41,7 @@ export function AccountDispenseScreen({ route, navigation }: ScreenProps<'Accoun
     />
   );
   return (
-    <Screen title={t('dispense.title')}>
+    <Screen title={t(wide ? 'dispense.title' : 'loyalty:card.dispense')}>
       {customerId === null ? (
         noAccount
       ) : (
@@ -46,6 +49,7 @@ export function AccountDispenseScreen({ route, navigation }: ScreenProps<'Accoun
           {card => (card ? <AccountChoice card={card} from={route.params ?? {}} fallback={noAccount} /> : noAccount)}
         </Loaded>
       )}
+      <KeyboardScanner />
     </Screen>
   );
 }

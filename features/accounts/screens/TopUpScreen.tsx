@@ -20,9 +20,6 @@ import { TopUpAmount } from '../components/TopUpAmount';
 import { TopUpCash } from '../components/TopUpCash';
 import { usePendingTopUp, useTopUp } from '../hooks/useTopUp';
 
-/** A card scanned here must not be keyed in as an amount. */
-const ignoreScan = (): void => undefined;
-
 export function TopUpScreen({ route: { params }, navigation }: ScreenProps<'TopUp'>): ReactNode {
   const { t } = useTranslation(['accounts', 'loyalty']);
   const query = useCustomerCard(params.customerId);
@@ -73,7 +70,7 @@ export function TopUpScreen({ route: { params }, navigation }: ScreenProps<'TopU
           onClose={navigation.goBack}
         />
       )}
-      <KeyboardScanner onScan={ignoreScan} />
+      <KeyboardScanner />
     </Screen>
   );
 }

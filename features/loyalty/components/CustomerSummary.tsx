@@ -1,7 +1,7 @@
 import type { CustomerCard } from '@pumpside/domain/api/loyalty';
 import type { Account } from '@pumpside/domain/catalogue';
 import { cardEnding } from '@pumpside/domain/loyalty/cards';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
@@ -9,6 +9,7 @@ import { Icon } from '@/shared/components/Icon';
 import { Column, Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useFormat } from '@/shared/hooks/useFormat';
+import { space } from '@/shared/theme/tokens';
 import { makeStyles } from '@/shared/theme/useTheme';
 import { CustomerAvatar } from './CustomerAvatar';
 
@@ -18,7 +19,7 @@ interface Props {
   accountActions?(account: Account): ReactNode;
 }
 
-export function CustomerSummary({ card: { customer, accounts }, accountActions }: Props): ReactNode {
+export const CustomerSummary = memo(function CustomerSummary({ card: { customer, accounts }, accountActions }: Props): ReactNode {
   const { t } = useTranslation('loyalty');
   const format = useFormat();
   const styles = useStyles();
@@ -49,17 +50,18 @@ export function CustomerSummary({ card: { customer, accounts }, accountActions }
       ))}
     </Card>
   );
-}
+});
 
 function AccountLine({ account }: { account: Account }): ReactNode {
   const { t } = useTranslation('loyalty');
   const format = useFormat();
+  const styles = useStyles();
   const { type, balance, creditLimit, dailyVolumeLimit, volumeUsed, vehiclePlates, blocked } = account;
   const terms = [
     creditLimit > 0 && t('summary.credit', { amount: creditLimit }),
     dailyVolumeLimit !== null && t('summary.leftToday', { volume: Math.max(0, dailyVolumeLimit - volumeUsed) }),
     vehiclePlates.length > 1 ? t('summary.vehicles', { count: vehiclePlates.length }) : vehiclePlates[0],
-  ].filter(Boolean);
+  ].filter(term => typeof term === 'string');
   return (
     <Row gap="md" align="flex-start">
       <Icon name={type === 'client' ? 'wallet-outline' : 'truck-outline'} />
@@ -72,13 +74,20 @@ function AccountLine({ account }: { account: Account }): ReactNode {
         </Row>
         {blocked && <Badge tone="danger" icon="cancel" label={t('blocked')} />}
         {!blocked && terms.length > 0 && (
-          <Text variant="small" muted>
-            {terms.join(' · ')}
-          </Text>
+          <Row wrap gap="none" style={styles.terms}>
+            {terms.map(term => (
+              <Text key={term} variant="small" muted>
+                {term}
+              </Text>
+            ))}
+          </Row>
         )}
       </Column>
     </Row>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({ account: { borderTopWidth: 1, borderColor: colors.divider } }));
+const useStyles = makeStyles(({ colors }) => ({
+  account: { borderTopWidth: 1, borderColor: colors.divider },
+  terms: { columnGap: space.md },
+}));

@@ -2,7 +2,7 @@ import type { CustomerCard } from '@pumpside/domain/api/loyalty';
 import type { Account } from '@pumpside/domain/catalogue';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '@/shared/hooks/useOnline';
+import { KeyboardScanner } from '@/features/scanner/components/KeyboardScanner';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -13,6 +13,7 @@ import { Page } from '@/shared/components/Page';
 import { Screen } from '@/shared/components/Screen';
 import { Column, Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
+import { useOnline } from '@/shared/hooks/useOnline';
 import { useAppNavigation, useOpenTab, type ScreenProps } from '@/shared/navigation/routes';
 import { ActivityLists } from '../components/ActivityLists';
 import { CustomerSummary } from '../components/CustomerSummary';
@@ -32,6 +33,7 @@ export function CustomerCardScreen({ route }: ScreenProps<'CustomerCard'>): Reac
       <Loaded query={query}>
         {card => (card ? <CardPage card={card} /> : <EmptyState icon="account-off-outline" title={t('notFound')} />)}
       </Loaded>
+      <KeyboardScanner />
     </Screen>
   );
 }
@@ -73,8 +75,8 @@ function CardPage({ card }: { card: CustomerCard }): ReactNode {
         first={
           <>
             <CustomerSummary card={card} accountActions={accountActions} />
-            <ReplaceCardButton customer={customer} />
             <Coupons customerId={customer.id} />
+            <ReplaceCardButton customer={customer} />
           </>
         }
         second={<RecentActivity card={card} />}

@@ -2,12 +2,11 @@ import type { CustomerCard } from '@pumpside/domain/api/loyalty';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScanOrType } from '@/features/scanner/components/ScanOrType';
-import { useOnline } from '@/shared/hooks/useOnline';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
 import { Page } from '@/shared/components/Page';
 import { Screen } from '@/shared/components/Screen';
-import { errorText } from '@/shared/locales/errorText';
+import { useOnline } from '@/shared/hooks/useOnline';
 import { useOpenTab, type ScreenProps } from '@/shared/navigation/routes';
 import { CustomerSummary } from '../components/CustomerSummary';
 import { useAttachCustomer } from '../hooks/useAttachCustomer';
@@ -16,7 +15,7 @@ import { useIdentify } from '../hooks/useIdentify';
 export function CustomerIdentifyScreen({ navigation }: ScreenProps<'CustomerIdentify'>): ReactNode {
   const { t } = useTranslation('loyalty');
   const online = useOnline();
-  const { data: card, error, isPending, mutate: find, reset } = useIdentify();
+  const { card, error, busy, find, reset } = useIdentify();
   const attach = useAttachCustomer();
   const openTab = useOpenTab();
 
@@ -27,13 +26,14 @@ export function CustomerIdentifyScreen({ navigation }: ScreenProps<'CustomerIden
         large
         variant="outline"
         label={t('identify.openCard')}
+        busy={busy}
         onPress={() => navigation.replace('CustomerCard', { customerId: customer.id })}
       />
       <Button
         grow
         large
         label={t('attach')}
-        busy={attach.busy}
+        busy={busy || attach.busy}
         disabledReason={customer.blocked && t('identify.blockedReason')}
         onPress={() => attach.run(customer, () => openTab('Sell'))}
       />
@@ -57,14 +57,14 @@ export function CustomerIdentifyScreen({ navigation }: ScreenProps<'CustomerIden
         <ScanOrType
           label={t('identify.field')}
           submitLabel={t('identify.find')}
-          busy={isPending}
+          busy={busy}
           cameraOff={Boolean(card)}
           onCode={code => {
             attach.clearError();
-            find(code);
+            return find(code);
           }}
         >
-          <Notice message={attach.error ?? (error && errorText(error))} />
+          <Notice message={attach.error ?? error} />
           {card === null && <Notice title={t('notFound')} message={t(online ? 'identify.notFoundHelp' : 'identify.notFoundOffline')} />}
           {card && (
             <>

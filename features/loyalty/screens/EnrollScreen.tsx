@@ -1,14 +1,14 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '@/shared/hooks/useOnline';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
-import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
+import { DiscardDialog } from '@/shared/components/DiscardDialog';
 import { Notice } from '@/shared/components/Notice';
 import { Page } from '@/shared/components/Page';
 import { Screen } from '@/shared/components/Screen';
 import { useZodForm } from '@/shared/forms/useZodForm';
+import { useOnline } from '@/shared/hooks/useOnline';
+import { useUnsavedChanges } from '@/shared/hooks/useUnsavedChanges';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { ContactFields } from '../components/ContactFields';
 import { IssuedCardDialog } from '../components/IssuedCardDialog';
@@ -21,8 +21,7 @@ export function EnrollScreen({ navigation }: ScreenProps<'Enroll'>): ReactNode {
   const { control, handleSubmit, formState } = useZodForm(contactFormSchema, BLANK_CONTACT);
   const { enroll, issued, print } = useCardIssue();
   const submit = handleSubmit(contact => enroll.run(contact));
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(formState.isDirty && !issued, ({ data }) => setLeaving(data.action));
+  const question = useUnsavedChanges(formState.isDirty && !issued);
 
   return (
     <Screen title={t('enroll.title')}>
@@ -40,17 +39,7 @@ export function EnrollScreen({ navigation }: ScreenProps<'Enroll'>): ReactNode {
           onClose={() => navigation.replace('CustomerCard', { customerId: issued.id })}
         />
       )}
-      {leaving && (
-        <ConfirmDialog
-          destructive
-          title={t('common:discard.title')}
-          message={t('common:discard.message')}
-          confirmLabel={t('common:discard.confirm')}
-          cancelLabel={t('common:discard.cancel')}
-          onConfirm={() => navigation.dispatch(leaving)}
-          onCancel={() => setLeaving(null)}
-        />
-      )}
+      <DiscardDialog question={question} />
     </Screen>
   );
 }

@@ -2,9 +2,9 @@ import type { Customer } from '@pumpside/domain/catalogue';
 import { cardEnding } from '@pumpside/domain/loyalty/cards';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '@/shared/hooks/useOnline';
 import { Button } from '@/shared/components/Button';
 import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
+import { useOnline } from '@/shared/hooks/useOnline';
 import { IssuedCardDialog } from '../components/IssuedCardDialog';
 import { useCardIssue } from '../hooks/useCardIssue';
 

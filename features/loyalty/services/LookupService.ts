@@ -27,7 +27,8 @@ export class LookupService {
     const cached = await db.read(reader => balances.cardByCode(reader, code));
     if (answer === 'unanswered' || !cached) return cached;
     // The card has been replaced. Without its new code, the cache would accept the lost one again offline.
-    await this.refresh(cached.customer.id);
+    const current = await this.ask('/cards', cached.customer.id, customerCardSchema);
+    if (typeof current === 'object') await this.remember(current);
     return null;
   }
 
@@ -47,12 +48,6 @@ export class LookupService {
 
   cached(customerId: string): Promise<CustomerCard | null> {
     return this.deps.db.read(reader => this.deps.balances.card(reader, customerId));
-  }
-
-  /** Brings a cached card up to date, if the server answers. */
-  async refresh(customerId: string): Promise<void> {
-    const answer = await this.ask('/cards', customerId, customerCardSchema);
-    if (typeof answer === 'object') await this.remember(answer);
   }
 
   /** Stores a card that came from the server, and reads it back. */

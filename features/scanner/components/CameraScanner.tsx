@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/shared/hooks/useLayout';
 import { useStableCallback } from '@/shared/hooks/useStableCallback';
 import { radius } from '@/shared/theme/tokens';
+import { useTheme } from '@/shared/theme/useTheme';
 import { loadDecoder } from '../decoder';
 import { Sightings } from '../Sightings';
 
@@ -20,15 +21,17 @@ interface Props {
 export const CameraScanner = memo(function CameraScanner({ onCode, onUnavailable }: Props): ReactNode {
   const { t } = useTranslation('scanner');
   const { height } = useLayout();
+  const { colors } = useTheme();
   const [permission] = useCameraPermissions({ request: true });
   const [sightings] = useState(() => new Sightings());
+  const [canDecode, setCanDecode] = useState(false);
   const giveUp = useStableCallback(() => onUnavailable());
   // In a browser the camera keeps calling the first function that it was given.
   const read = useStableCallback(({ data }: BarcodeScanningResult) => sightings.isNew(data, performance.now()) && onCode(data));
 
   const granted = permission?.granted;
   useEffect(() => {
-    if (granted) loadDecoder().catch(giveUp);
+    if (granted) loadDecoder().then(() => setCanDecode(true), giveUp);
     else if (granted === false) giveUp();
   }, [granted, giveUp]);
 
@@ -38,16 +41,16 @@ export const CameraScanner = memo(function CameraScanner({ onCode, onUnavailable
       <CameraView
         facing="back"
         barcodeScannerSettings={SETTINGS}
-        onBarcodeScanned={read}
+        onBarcodeScanned={canDecode ? read : undefined}
         onMountError={giveUp}
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.aim} />
+      <View style={[styles.aim, { borderColor: colors.accent }]} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   window: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.lg, backgroundColor: 'black' },
-  aim: { height: '70%', aspectRatio: 1.2, borderWidth: 3, borderColor: 'white', borderRadius: radius.lg, opacity: 0.85 },
+  aim: { height: '70%', aspectRatio: 1.2, borderWidth: 3, borderRadius: radius.lg },
 });

@@ -3,7 +3,8 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 export interface KeyboardScannerProps {
-  onScan(code: string): unknown;
+  /** Without it scans are dropped, so that a stray one keys in no amount and presses no button. */
+  onScan?(code: string): unknown;
   /** Set it while the till is locked. */
   paused?: boolean;
 }
@@ -37,7 +38,7 @@ export function KeyboardScanner({ onScan, paused }: KeyboardScannerProps): React
       submitBehavior="submit"
       onSubmitEditing={({ nativeEvent: { text } }) => {
         field.current?.clear();
-        if (text !== '') onScan(text);
+        if (text !== '') onScan?.(text);
       }}
       style={styles.unseen}
     />

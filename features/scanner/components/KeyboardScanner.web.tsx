@@ -11,7 +11,7 @@ window.addEventListener('keydown', event => keys.hear(event), true);
 /** Hears a keyboard-style scanner while its screen is the one shown, whatever has the focus. */
 export function KeyboardScanner({ onScan, paused }: KeyboardScannerProps): ReactNode {
   const listening = useIsFocused() && !paused;
-  const listener = useStableCallback(onScan);
+  const listener = useStableCallback((code: string) => onScan?.(code));
   useEffect(() => (listening ? keys.listen(listener) : undefined), [listening, listener]);
   return null;
 }
