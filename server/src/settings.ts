@@ -1,3 +1,4 @@
+import { readEnvironment, type Environment } from '@pumpside/domain/environment';
 import { z } from 'zod';
 
 const count = z.coerce.number().int().min(1);
@@ -25,9 +26,4 @@ const settingsSchema = z
   .refine(settings => !settings.SMTP_URL || settings.MAIL_FROM, { path: ['MAIL_FROM'], error: 'is missing, and SMTP_URL needs it' });
 export type Settings = z.infer<typeof settingsSchema>;
 
-/** Throws with the name of each setting that is missing or wrong, and never with its value. An empty one counts as unset. */
-export function readSettings(env: Record<string, string | undefined>): Settings {
-  const parsed = settingsSchema.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
-  if (parsed.success) return parsed.data;
-  throw new Error(parsed.error.issues.map(({ path, message }) => `Setting ${String(path[0])}: ${message}`).join('\n'));
-}
+export const readSettings = (env: Environment): Settings => readEnvironment(settingsSchema, env);

@@ -32,5 +32,7 @@ export async function addBulk({ query }: TestServer, stationId: string, { custom
      insert into received_item (id, station_id, device_id, seq, payload_hash) select item_id, $1, 'past', 1, '' from sold`,
     stationId
   );
-  await query('vacuum analyze');
+  // Like autovacuum, this leaves empty tables alone: PostgreSQL would plan as if they stayed empty.
+  const filled = await query('select relid::regclass::text as name from pg_stat_user_tables where pg_relation_size(relid) > 0');
+  await query(`vacuum analyze ${filled.map(({ name }) => name)}`);
 }

@@ -21,6 +21,7 @@ export function connectDatabase(databaseUrl: string, poolSize: number): Database
     // A connection keeps its prepared statements, so it is worth keeping between sales.
     idleTimeoutMillis: 300_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     // A server that vanishes in mid-transaction must not keep its row locks.
     idle_in_transaction_session_timeout: 60_000,
     // Compiling takes longer than any query here runs.

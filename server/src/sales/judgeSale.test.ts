@@ -149,6 +149,11 @@ describe('is accepted and flagged', () => {
     expect(await flagsAfter({ lines: [lineOf(fuel, 4000)], rules: [rule], coupons: [coupon], customer })).toEqual([]);
   });
 
+  test("or on the station's tax rate, when the product has since been given its own", async () => {
+    await server.query('update station_product set tax_rate = 9000 where product_id = $1', goods.id);
+    expect(await flagsAfter({ lines: [lineOf(goods)] }, { lines: [lineOf({ ...goods, taxRate: 9000 })] })).toEqual([]);
+  });
+
   test('when offline tills overspend an account and its daily limit', async () => {
     const account = await addAccount(server, { balance: 10_000, creditLimit: 1000, dailyVolumeLimit: 5000, allowedProductIds: [fuel.id] });
     const fill = { lines: [lineOf(fuel, 4000)], account };

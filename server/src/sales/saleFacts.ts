@@ -77,7 +77,7 @@ export const SALE_FACTS = `
     where coalesce(nullif(case term
       when 'price' then (select true from price where product_id = subject and station_id = "stationId" and price = columns['price']::int limit 1)
       when 'taxRate' then (
-        select coalesce(tax_rate, (select tax_rate from station where id = "stationId")) = columns['tax_rate']::int
+        select columns['tax_rate']::int in (tax_rate, (select tax_rate from station where id = "stationId"))
         from station_product where station_id = "stationId" and product_id = subject)
       when 'rule' then (select to_jsonb(discount_rule) @> columns from discount_rule where id = subject)
       when 'coupon' then (select to_jsonb(coupon) @> columns from coupon where code = subject)
