@@ -2,6 +2,7 @@ import { parseDecimal } from '@pumpside/domain/decimal';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/shared/hooks/useFormat';
+import { useLayout } from '@/shared/hooks/useLayout';
 import { BesideKeypad } from './BesideKeypad';
 import { Button } from './Button';
 import { Keypad } from './Keypad';
@@ -33,6 +34,7 @@ interface Props {
 export function AmountEntry({ label, value, onChange, onSubmit, unit = 'money', hint, error, quick, action, children }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const { compact } = useLayout();
   const keyed = useRef<string | null>(null);
   const places = unit === 'count' ? 0 : 2;
   // Dropping an odd key would turn 1,234 or -5 into another amount, so such text is kept, shown as typed, and refused.
@@ -56,7 +58,7 @@ export function AmountEntry({ label, value, onChange, onSubmit, unit = 'money', 
           role="status"
           aria-label={label}
           accessibilityValue={{ text: value }}
-          variant="display"
+          variant={compact ? 'figure' : 'display'}
           align="center"
           muted={value === ''}
           tone={figure === null ? 'danger' : undefined}

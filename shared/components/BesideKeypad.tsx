@@ -5,10 +5,11 @@ import { Column } from './Stack';
 
 /** Puts content over a keypad, or beside it when the window is too short for both. */
 export function BesideKeypad({ keypad, action, children }: { keypad: ReactNode; action?: ReactNode; children: ReactNode }): ReactNode {
-  const { short } = useLayout();
+  const { short, compact } = useLayout();
+  const gap = compact ? 'xs' : 'sm';
   return (
-    <Column gap={short ? 'md' : 'sm'} style={short && styles.sideBySide}>
-      <Column gap="sm" grow={short} justify="center">
+    <Column gap={short ? 'md' : gap} style={short && styles.sideBySide}>
+      <Column gap={gap} grow={short} justify="center">
         {children}
         {short && action}
       </Column>

@@ -51,19 +51,24 @@ export function Keypad({ onKey, onOtherCharacter, onSubmit, decimal = false }: P
 const Keys = memo(function Keys({ onKey, decimal }: Props): ReactNode {
   const { t } = useTranslation();
   const { decimalMark } = useFormat();
-  const { short } = useLayout();
+  const { short, compact } = useLayout();
   const { colors } = useTheme();
   const styles = useStyles();
   const names: Partial<Record<KeypadKey, string>> = { '.': t('keypad.point'), Backspace: t('keypad.backspace') };
   return (
-    <View role="group" aria-label={t('keypad.label')} style={styles.pad}>
+    <View role="group" aria-label={t('keypad.label')} style={[styles.pad, compact && styles.tight]}>
       {ROWS.map(row => (
-        <View key={row[0]} style={styles.row}>
+        <View key={row[0]} style={[styles.row, compact && styles.tight]}>
           {row.map(key =>
             key === '.' && !decimal ? (
               <View key={key} style={styles.gap} />
             ) : (
-              <Touchable key={key} aria-label={names[key]} onPress={() => onKey(key)} style={[styles.key, short && styles.shortKey]}>
+              <Touchable
+                key={key}
+                aria-label={names[key]}
+                onPress={() => onKey(key)}
+                style={[styles.key, (short || compact) && styles.shortKey]}
+              >
                 {key === 'Backspace' ? (
                   <Icon name="backspace-outline" color={colors.text} />
                 ) : (
@@ -83,6 +88,7 @@ const Keys = memo(function Keys({ onKey, decimal }: Props): ReactNode {
 const useStyles = makeStyles(({ colors }) => ({
   pad: { gap: space.sm },
   row: { flexDirection: 'row', gap: space.sm },
+  tight: { gap: space.xs },
   gap: { flex: 1 },
   key: {
     flex: 1,

@@ -1,5 +1,5 @@
-import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBack } from '@/shared/hooks/useBack';
 import { space } from '@/shared/theme/tokens';
@@ -18,8 +18,15 @@ export function Overlay({ title, onClose, children }: Props): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
   const { stopAll } = useContext(TopBarContext);
   useBack(onClose);
+
+  // A screen reader announces the dialog when the focus enters it.
+  const dialog = useRef<View & HTMLElement>(null);
+  useEffect(() => {
+    if (Platform.OS === 'web' && !dialog.current?.contains(document.activeElement)) dialog.current?.focus();
+  }, []);
+
   return (
-    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.fill}>
+    <View ref={dialog} tabIndex={-1} role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.fill}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]} />
       <KeyboardAvoidingView behavior="padding" style={[styles.room, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         {children}
@@ -30,7 +37,7 @@ export function Overlay({ title, onClose, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   room: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
   stopAll: { position: 'absolute' },
 });

@@ -2,6 +2,7 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '@/shared/hooks/useLayout';
 import { size, space } from '@/shared/theme/tokens';
 import { makeStyles, useTheme } from '@/shared/theme/useTheme';
 import { IconButton } from './IconButton';
@@ -34,15 +35,17 @@ export function TopBar({ title, onBack, middle, actions }: TopBarProps): ReactNo
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const shared = useContext(TopBarContext);
+  // Beside a back button on a phone, the title needs both lines.
+  const cramped = useLayout().width < size.form && onBack !== undefined;
   return (
     <View role="banner" style={[styles.ground, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={styles.bar}>
         {onBack && <IconButton variant="bar" icon="arrow-left" label={t('back')} onPress={onBack} />}
         <View style={[middle ? styles.titleBeside : styles.fill, !onBack && styles.inset]}>
-          <Text role="heading" aria-level={1} variant="strong" weight="bold" color={colors.onFill} numberOfLines={1}>
+          <Text role="heading" aria-level={1} variant="strong" weight="bold" color={colors.onFill} numberOfLines={cramped ? 2 : 1}>
             {title ?? shared.station ?? t('appName')}
           </Text>
-          {shared.whoAndWhere ? (
+          {shared.whoAndWhere && !cramped ? (
             <Text variant="caption" color={colors.onFill} numberOfLines={1}>
               {shared.whoAndWhere}
             </Text>

@@ -6,7 +6,8 @@ import { useStableCallback } from './useStableCallback';
 export const isInTextField = ({ target }: KeyboardEvent): boolean => target instanceof Element && target.matches('input, textarea');
 
 /** Enter belongs to the control that has the focus. */
-export const isOnControl = ({ target }: KeyboardEvent): boolean => target instanceof HTMLElement && target.tabIndex >= 0;
+export const isOnControl = ({ target }: KeyboardEvent): boolean =>
+  target instanceof Element && target.matches('input, textarea, [role][tabindex="0"]');
 
 /**
  * Hears a browser's keyboard while the component is in front, before any text field does. Return true to consume the key.

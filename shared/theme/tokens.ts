@@ -17,6 +17,8 @@ export const size = {
   wide: 768,
   /** Below this window height, as on a phone held sideways, tall content goes into two columns. */
   short: 520,
+  /** Below this window height, a keypad tightens so that all of its keys show. */
+  compact: 720,
 } as const;
 
 /** Each weight is a family of its own, since Android cannot pick a weight from a loaded font. */
