@@ -1,3 +1,4 @@
+import type { SetupStep } from '@pumpside/domain/api/station';
 import { AttentionSection } from '@/features/reports/screens/AttentionSection';
 import { AuditSection } from '@/features/reports/screens/AuditSection';
 import { ShiftsSection } from '@/features/reports/screens/ShiftsSection';
@@ -6,6 +7,8 @@ import { AcceptInvitationScreen } from '@/features/staff/screens/AcceptInvitatio
 import { DevicesSection } from '@/features/staff/screens/DevicesSection';
 import { ForgottenPasswordScreen } from '@/features/staff/screens/ForgottenPasswordScreen';
 import { StaffSection } from '@/features/staff/screens/StaffSection';
+import { SetupGuideScreen } from '@/features/station/screens/SetupGuideScreen';
+import { SetupSection } from '@/features/station/screens/SetupSection';
 import { StationSection } from '@/features/station/screens/StationSection';
 import type { Registry } from '../Registry';
 
@@ -13,6 +16,7 @@ declare module '@/shared/navigation/routes' {
   interface Routes {
     AcceptInvitation: { serverUrl: string };
     ForgottenPassword: { serverUrl: string };
+    SetupGuide: { step: SetupStep } | undefined;
   }
 }
 
@@ -25,6 +29,8 @@ export const office: Registry = {
     { label: 'staff:forgotten.link', route: 'ForgottenPassword' },
     { label: 'staff:invitation.link', route: 'AcceptInvitation' },
   ],
+  managerRoutes: { SetupGuide: SetupGuideScreen },
+  afterBinding: 'SetupGuide',
   settings: [
     { ...reporting, id: 'takings', title: 'reports:takings.title', icon: 'chart-bar', component: TakingsSection },
     { ...reporting, id: 'attention', title: 'attention:title', icon: 'flag-outline', component: AttentionSection },
@@ -33,5 +39,6 @@ export const office: Registry = {
     { ...managing, id: 'staff', title: 'staff:title', icon: 'badge-account-outline', component: StaffSection },
     { ...managing, id: 'devices', title: 'staff:devices.title', icon: 'cash-register', component: DevicesSection },
     { ...managing, id: 'station', title: 'station:title', icon: 'storefront-outline', component: StationSection },
+    { ...managing, id: 'setup', title: 'station:guide.title', icon: 'clipboard-check-outline', component: SetupSection },
   ],
 };
