@@ -266,6 +266,31 @@ describe('fuel that no till authorized', () => {
     expect(till.finished()).toMatchObject([{ volume: 800, nozzleNo: 2 }]);
   });
 
+  test('does not end the next authorization if it was of no litres', async () => {
+    const { till, pump } = await station();
+    pump.startUnauthorized(1);
+    pump.finish('0');
+    await till.authorize('1-1', fillUp());
+    await till.readMeters();
+    expect([pump.state, till.finished()]).toEqual(['armed', []]);
+  });
+
+  test('is not charged to an authorization for another nozzle that never reached the pump', async () => {
+    const rig = await station();
+    const [{ till, pump }, preset] = [rig, prepay(2000)];
+    await till.readMeters();
+    rig.journal.failAt(1, { stored: true, onFault: rig.killBridge });
+    await expect(till.authorize('1-1', preset)).rejects.toMatchObject(refusal('unreachable'));
+    pump.startUnauthorized(3);
+    await rig.restartBridge();
+    await till.untilLink('connected');
+    expect(till.view().fill).toMatchObject({ owner: null, nozzleNo: 3 });
+
+    pump.finish('8.00');
+    await till.untilHeard({ event: 'finished', delivery: { id: preset.authorizationId, volume: 0 } });
+    expect(till.view().deliveries[0]).toMatchObject({ origin: 'unauthorized', delivery: { nozzleNo: 3, volume: 800 } });
+  });
+
   test('is found on the meter, once, if it flowed while nothing was watching', async () => {
     const rig = await station();
     await rig.till.readMeters();

@@ -60,9 +60,12 @@ export class PumpBook {
   }
 
   async open(order: Pick<Fill, 'preset' | 'owner' | 'nozzleNo'>): Promise<Fill> {
+    const status = this.context.driver.status(this.pumpNo);
+    // A number that the pump already reports would make the new fill look finished.
+    const taken = [...this.record.recorded, status.state !== 'offline' && status.transaction?.no];
     let transactionNo = this.record.lastTransactionNo;
     do transactionNo = (transactionNo % MAX_TRANSACTION_NO) + 1;
-    while (this.record.recorded.includes(transactionNo));
+    while (taken.includes(transactionNo));
     const authorizedAt = this.context.clock.now();
     const fill: Fill = { ...order, transactionNo, authorizedAt, stage: 'armed', ending: null, error: null, revision: 1 };
     const { ledger } = this.context;

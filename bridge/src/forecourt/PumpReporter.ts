@@ -3,6 +3,7 @@ import type { ControllerEvent, PumpView } from '@pumpside/domain/link/controller
 import type { Context } from '../Context';
 import type { Transaction } from '../drivers/PumpDriver';
 import type { Fill } from '../journal/records';
+import { belongsTo } from './belongsTo';
 import { fillEvent, NO_FUEL, type Figures } from './events';
 import type { PumpBook } from './PumpBook';
 
@@ -62,7 +63,7 @@ export class PumpReporter {
   private fillView(): PumpView['fill'] {
     const fill = this.shownFill();
     const flow = this.currentFlow();
-    if (flow && flow.no !== fill?.transactionNo)
+    if (flow && !belongsTo(fill, flow))
       return { authorizationId: flow.id, owner: null, nozzleNo: flow.nozzleNo, state: 'fueling', volume: flow.volume, amount: flow.amount };
     if (!fill) return null;
     const { volume, amount } = this.figuresOf(fill);
@@ -78,7 +79,7 @@ export class PumpReporter {
 
   private figuresOf(fill: Fill): Figures {
     const flow = this.currentFlow() ?? this.flow;
-    return fill.stage === 'flowing' && flow?.no === fill.transactionNo ? flow : NO_FUEL;
+    return fill.stage === 'flowing' && flow && belongsTo(fill, flow) ? flow : NO_FUEL;
   }
 
   private currentFlow(): PumpReporter['flow'] {

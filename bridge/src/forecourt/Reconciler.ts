@@ -2,6 +2,7 @@ import type { Centilitres } from '@pumpside/domain/money';
 import type { Context } from '../Context';
 import type { PumpStatus, Transaction } from '../drivers/PumpDriver';
 import type { Fill } from '../journal/records';
+import { belongsTo } from './belongsTo';
 import { NO_FUEL } from './events';
 import type { PumpBook } from './PumpBook';
 
@@ -26,7 +27,7 @@ export class Reconciler {
     if (!fill || state !== 'idle' || (fill.stage === 'armed' && fill.ending === null)) return;
 
     const transaction = await this.context.driver.conclude(this.pumpNo, fill.transactionNo);
-    if (transaction) await this.finish(fill, transaction);
+    if (transaction && belongsTo(fill, transaction)) await this.finish(fill, transaction);
     else await this.finishWithoutRecord(fill);
     await this.follow();
   }
@@ -48,11 +49,12 @@ export class Reconciler {
     if (book.isNew) await book.begin(state === 'idle' ? transaction : null);
     if (!transaction) return;
 
-    if (fill?.transactionNo === transaction.no) {
+    if (fill && belongsTo(fill, transaction)) {
       if (state !== 'flowing') await this.finish(fill, transaction);
       else await book.amend(fill, { stage: 'flowing', error: null, ending: fill.ending === 'stopped' ? 'stopped' : null });
     } else if (transaction.volume > 0 && !book.hasRecorded(transaction)) {
       // The pump has moved on to someone else's fill, so ours is over, whatever became of it.
+      this.wasBlind = true;
       if (fill?.stage === 'armed') await book.amend(fill, { ending: fill.ending ?? 'stopped' });
       if (state !== 'flowing') await book.deliver(transaction, null);
     }

@@ -196,6 +196,22 @@ describe('what the specification leaves open', () => {
   });
 });
 
+test.each([true, false])(
+  'a fill that was closed and followed by another, all unseen, keeps its own litres (card: %s)',
+  async hasMemoryCard => {
+    const { till, pts, pump } = await station();
+    pts.firmware.hasMemoryCard = hasMemoryCard;
+    await till.authorize('1-1', fillUp());
+    pump.finish('31.50');
+    pump.acknowledge();
+    pump.startUnauthorized(1);
+    pump.finish('8.00');
+    await till.untilHeard({ event: 'finished', volume: 3150 });
+    await till.readMeters();
+    expect(till.view().deliveries).toMatchObject([{ origin: 'unauthorized', delivery: { volume: 800 } }, { origin: 'fillUp' }]);
+  }
+);
+
 test('a price change zeroes no grade', async () => {
   const { till, pts, pump } = await station();
   const grades = [{ price: 1650, priceChanges: [], nozzles: [{ pumpNo: 1, nozzleNo: 2 }] }];
