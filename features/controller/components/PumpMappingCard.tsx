@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
 import { Icon } from '@/shared/components/Icon';
@@ -7,6 +8,7 @@ import { KeyValue } from '@/shared/components/KeyValue';
 import { Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
+import { space } from '@/shared/theme/tokens';
 import type { MappingProps } from './FuelSelect';
 
 export function PumpMappingCard({
@@ -17,9 +19,9 @@ export function PumpMappingCard({
 }: Omit<MappingProps, 'onEdit'> & { pumpNo: number; onPress(): void }): ReactNode {
   const { t } = useTranslation('controller');
   return (
-    <Touchable onPress={onPress}>
-      <Card gap="xs">
-        <Row>
+    <Touchable onPress={onPress} style={styles.tall}>
+      <Card gap="xs" style={styles.tall}>
+        <Row style={styles.head}>
           <Text variant="strong" grow>
             {t('pump', { pumpNo })}
           </Text>
@@ -39,3 +41,9 @@ export function PumpMappingCard({
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  tall: { flexGrow: 1 },
+  // Keeps room for a badge, so that nothing moves when a pump comes into use.
+  head: { minHeight: space.lg },
+});

@@ -42,6 +42,7 @@ export interface ConnectionForm {
   test: Step & { result: ConnectionTest | null };
   save: Step;
   error: string | null;
+  edited: boolean;
 }
 
 export function useConnectionForm(onSaved?: () => void): ConnectionForm {
@@ -88,6 +89,7 @@ export function useConnectionForm(onSaved?: () => void): ConnectionForm {
 
   return {
     control: form.control,
+    edited: form.formState.isDirty,
     key,
     search: { ...search, found, choose },
     test: { busy: test.busy, run: form.handleSubmit(test.run), result },

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
+import { DiscardDialog } from '@/shared/components/DiscardDialog';
 import { Notice } from '@/shared/components/Notice';
 import { Page } from '@/shared/components/Page';
 import { Column, Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { SwitchField } from '@/shared/forms/SwitchField';
 import { TextField } from '@/shared/forms/TextField';
+import { useUnsavedChanges } from '@/shared/hooks/useUnsavedChanges';
 import { BridgeSearch } from '../components/BridgeSearch';
 import { LinkCard } from '../components/LinkCard';
 import { TestVerdict } from '../components/TestVerdict';
@@ -18,7 +20,8 @@ import { useLink } from '../hooks/useLink';
 export function ControllerSection({ onSaved }: { onSaved?(): void }): ReactNode {
   const { t } = useTranslation(['controller', 'common']);
   const link = useLink();
-  const { control, key, search, test, save, error } = useConnectionForm(onSaved);
+  const { control, key, search, test, save, error, edited } = useConnectionForm(onSaved);
+  const leaving = useUnsavedChanges(edited);
 
   const footer = (
     <Column grow gap="sm">
@@ -48,6 +51,7 @@ export function ControllerSection({ onSaved }: { onSaved?(): void }): ReactNode 
         <SwitchField control={control} name="tls" label={t('connection.tls')} hint={t('connection.tlsHint')} />
         <TextField secret control={control} name="key" label={t('connection.key')} hint={t(`connection.keyHint.${key}`)} />
       </Card>
+      <DiscardDialog question={leaving} />
     </Page>
   );
 }

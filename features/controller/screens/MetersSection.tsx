@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -37,7 +38,7 @@ export function MetersSection(): ReactNode {
           />
           <PumpCards>
             {pumps.map(({ pumpNo, nozzles }) => (
-              <Card key={pumpNo} gap="xs" role="group" aria-label={t('pump', { pumpNo })}>
+              <Card key={pumpNo} gap="xs" style={styles.tall} role="group" aria-label={t('pump', { pumpNo })}>
                 <Text variant="strong">{t('pump', { pumpNo })}</Text>
                 {nozzles.map(({ nozzleNo, fuel, total }) => (
                   <KeyValue
@@ -54,3 +55,5 @@ export function MetersSection(): ReactNode {
     </Loaded>
   );
 }
+
+const styles = StyleSheet.create({ tall: { flexGrow: 1 } });

@@ -2,11 +2,13 @@ import { nozzleIdOf, pumpNoSchema } from '@pumpside/domain/catalogue';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/Button';
+import { DiscardDialog } from '@/shared/components/DiscardDialog';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { LoadingState } from '@/shared/components/LoadingState';
 import { Notice } from '@/shared/components/Notice';
 import { Page } from '@/shared/components/Page';
 import { Column, Row } from '@/shared/components/Stack';
+import { useUnsavedChanges } from '@/shared/hooks/useUnsavedChanges';
 import { GradesCard } from '../components/GradesCard';
 import { PumpCards } from '../components/PumpCards';
 import { PumpMappingCard } from '../components/PumpMappingCard';
@@ -17,6 +19,7 @@ import { groupedBy } from '../mapping';
 export function NozzlesSection({ onSaved }: { onSaved?(): void }): ReactNode {
   const { t } = useTranslation(['controller', 'common']);
   const { nozzles, fuels, source, suggested, edited, edit, discard, save } = useNozzlePlan(onSaved);
+  const leaving = useUnsavedChanges(edited);
   const [openPumpNo, setOpenPumpNo] = useState<number | null>(null);
   const pumps = groupedBy(nozzles, ({ pumpNo }) => pumpNo);
   const byHand = source === 'byHand';
@@ -65,6 +68,7 @@ export function NozzlesSection({ onSaved }: { onSaved?(): void }): ReactNode {
           onClose={() => setOpenPumpNo(null)}
         />
       )}
+      <DiscardDialog question={leaving} />
     </Page>
   );
 }

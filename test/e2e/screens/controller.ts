@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** The Controller, Pumps and nozzles, and Meter totals sections, in Settings or in the first-run guide. */
+/** The Controller, Pump set-up, and Meter totals sections, in Settings or in the first-run guide. */
 export function controllerSettings(page: Page) {
   const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
   const field = (label: string) => page.getByLabel(label, { exact: true });
@@ -12,7 +12,7 @@ export function controllerSettings(page: Page) {
     pump: (pumpNo: number) => button(new RegExp(`^Pump ${pumpNo} .*Nozzle`)),
     save: () => button('Save').click(),
 
-    async open(section: 'Controller' | 'Pumps and nozzles' | 'Meter totals') {
+    async open(section: 'Controller' | 'Pump set-up' | 'Meter totals') {
       await page.getByRole('tab', { name: 'Settings' }).click();
       await button(section).click();
     },
