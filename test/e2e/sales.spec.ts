@@ -6,6 +6,7 @@ import { expect, test } from './fixtures';
 import { loyaltyScreens } from './screens/loyalty';
 import { salesTab } from './screens/sales';
 import { shiftScreens } from './screens/shift';
+import { SIZES } from './support/chromium';
 
 test('acceptance 11: a cashier sees no Void, and a supervisor’s void reverses the points', async ({ till, page, server }) => {
   const sales = salesTab(page);
@@ -124,7 +125,7 @@ test('receipts go to the print dialog, a file or the printer, whose failure is s
   await sales.openSale('Coffee');
   await till.checkScreen('print-failure');
   forecourt.printer.working = true;
-  await sales.button('Try again').click();
-  await sales.button('Print').click();
+  await page.setViewportSize(SIZES.phone);
+  for (const name of ['Details', 'Try again', 'Print']) await sales.button(name).click();
   await expect.poll(() => printed().map(text => text.match(/Tea|COPY|Coffee/g))).toEqual([null, ['Tea'], ['COPY', 'Coffee']]);
 });

@@ -22,7 +22,15 @@ export function useHandOut(stored: StoredReceipt | null | undefined): { print: A
   };
 }
 
-export function usePrintFailure(): { reason: string; receiptCount: number; retry(): void; dismiss(): void } | null {
+export interface PrintFailure {
+  reason: string;
+  /** Zero when only the drawer failed. */
+  receiptCount: number;
+  retry(): void;
+  dismiss(): void;
+}
+
+export function usePrintFailure(): PrintFailure | null {
   const { printing } = useServices();
   const failure = useStore(printing.store, view => view.failure);
   return (
