@@ -17,7 +17,6 @@ import { Screen } from '@/shared/components/Screen';
 import { Column, Row } from '@/shared/components/Stack';
 import { showToast } from '@/shared/hooks/toast';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useLayout } from '@/shared/hooks/useLayout';
 import { useNow } from '@/shared/hooks/useNow';
 import { useOpenTab, type Routes, type ScreenProps } from '@/shared/navigation/routes';
 import { DispenseFields } from '../components/DispenseFields';
@@ -27,8 +26,7 @@ import { useDispense } from '../hooks/useDispense';
 type From = NonNullable<Routes['AccountDispense']>;
 
 export function AccountDispenseScreen({ route, navigation }: ScreenProps<'AccountDispense'>): ReactNode {
-  const { t } = useTranslation(['accounts', 'loyalty']);
-  const { wide } = useLayout();
+  const { t } = useTranslation('accounts');
   // Authorizing takes the customer out of the cart while this screen is still closing.
   const [customerId] = useState(useAttachedCustomerId());
   const query = useCustomerCard(customerId);
@@ -41,7 +39,7 @@ export function AccountDispenseScreen({ route, navigation }: ScreenProps<'Accoun
     />
   );
   return (
-    <Screen title={t(wide ? 'dispense.title' : 'loyalty:card.dispense')}>
+    <Screen title={t('dispense.title')}>
       {customerId === null ? (
         noAccount
       ) : (
