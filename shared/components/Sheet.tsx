@@ -38,7 +38,8 @@ function OpenSheet({ width, ...panel }: Props): ReactNode {
   const [room, setRoom] = useState(height - top - clearance);
   // An owner may ignore a request to close, as in mid-payment. A sheet that was dragged away must then come back.
   const [dismissals, setDismissals] = useState(0);
-  const limit = { [panel.scroll === false ? 'height' : 'maxHeight']: room - HANDLE_HEIGHT };
+  // The library ignores a move to position 0, so the tallest sheet stops one point short of it.
+  const limit = { [panel.scroll === false ? 'height' : 'maxHeight']: room - HANDLE_HEIGHT - 1 };
 
   return (
     <View
