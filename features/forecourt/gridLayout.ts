@@ -1,7 +1,7 @@
 export const TILE_GAP = 8;
 
-/** `large` and `regular` tiles show everything. `compact` ones drop the grades, and `tiny` ones also the line of detail. */
-export type Density = 'large' | 'regular' | 'compact' | 'tiny';
+/** `large` and `regular` tiles show everything. `compact` and `narrow` ones drop the grades, and `tiny` ones also the line of detail. */
+export type Density = 'large' | 'regular' | 'compact' | 'narrow' | 'tiny';
 
 export interface GridLayout {
   density: Density;
@@ -13,7 +13,8 @@ const SHAPES = {
   large: { minWidth: 200, minHeight: 156, maxHeight: 184 },
   regular: { minWidth: 164, minHeight: 116, maxHeight: 144 },
   compact: { minWidth: 150, minHeight: 76, maxHeight: 104 },
-  tiny: { minWidth: 80, minHeight: 56, maxHeight: 88 },
+  narrow: { minWidth: 100, minHeight: 84, maxHeight: 104 },
+  tiny: { minWidth: 80, minHeight: 56, maxHeight: 76 },
 };
 
 /** The richest tiles with which every pump is in view at once. If not even the smallest fit, the grid scrolls. */
@@ -30,5 +31,5 @@ export function gridLayout(count: number, room: { width: number; height: number 
       fits: height >= minHeight && across > 1,
     };
   };
-  return (['large', 'regular', 'compact'] as const).map(arrange).find(({ fits }) => fits) ?? arrange('tiny');
+  return (['large', 'regular', 'compact', 'narrow'] as const).map(arrange).find(({ fits }) => fits) ?? arrange('tiny');
 }

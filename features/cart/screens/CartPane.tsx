@@ -36,7 +36,8 @@ interface Props {
 /** The cart at every size: a column beside the pumps, or the content of a sheet. */
 export function CartPane({ links, whileEmpty }: Props): ReactNode {
   const { t } = useTranslation('cart');
-  const { short } = useLayout();
+  const { wide, short, sideWidth } = useLayout();
+  const roomForIcons = !wide || sideWidth >= 340;
   const { sale, waiting } = useCart(view => view);
   const edits = useCartEdits();
   const accounts = useCustomerCard(sale?.customerId ?? null).data?.accounts.length ?? 0;
@@ -55,16 +56,22 @@ export function CartPane({ links, whileEmpty }: Props): ReactNode {
   const additions = useMemo(
     () => (
       <Row>
-        <Button grow variant="outline" icon="plus" label={t('addGoods')} onPress={links.addGoods} />
-        <Button grow variant="outline" icon="ticket-percent-outline" label={t('coupon.add')} onPress={links.addCoupon} />
+        <Button grow variant="outline" icon={roomForIcons ? 'plus' : undefined} label={t('addGoods')} onPress={links.addGoods} />
+        <Button
+          grow
+          variant="outline"
+          icon={roomForIcons ? 'ticket-percent-outline' : undefined}
+          label={t('coupon.add')}
+          onPress={links.addCoupon}
+        />
       </Row>
     ),
-    [t, links]
+    [t, links, roomForIcons]
   );
   const summary = (
     <View style={styles.summary}>
       {additions}
-      {!instead && <Totals sale={sale} />}
+      {(sale || !(instead || short)) && <Totals sale={sale} />}
     </View>
   );
 

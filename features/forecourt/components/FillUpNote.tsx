@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { itemCount } from '@/features/cart/itemCount';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Column } from '@/shared/components/Stack';
@@ -9,14 +8,14 @@ import { useLayout } from '@/shared/hooks/useLayout';
 import type { FuelOrderForm } from '../hooks/useFuelOrder';
 
 /** The height of a preset's figure, quick amounts and keypad. Taking the same room keeps the choices above from moving. */
-const PRESET_HEIGHT = 380;
+const PRESET_HEIGHT = { usual: 380, compact: 316 };
 
 export function FillUpNote({ order }: { order: FuelOrderForm }): ReactNode {
   const { t } = useTranslation(['forecourt', 'cart']);
-  const { short } = useLayout();
+  const { short, compact } = useLayout();
   const { draft, grade } = order;
   return (
-    <Column gap="none" style={!short && styles.tall}>
+    <Column gap="none" style={!short && { minHeight: PRESET_HEIGHT[compact ? 'compact' : 'usual'] }}>
       {draft && order.canTakeCart && (
         <SwitchRow
           label={t('order.withCart')}
@@ -35,5 +34,3 @@ export function FillUpNote({ order }: { order: FuelOrderForm }): ReactNode {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ tall: { minHeight: PRESET_HEIGHT } });

@@ -2,6 +2,7 @@ import type { PumpTile } from '@pumpside/domain/forecourt/tile';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { useFormat } from '@/shared/hooks/useFormat';
@@ -18,6 +19,7 @@ const SCALES: Record<Density, { number: number; figure: TextVariant; detail: Tex
   large: { number: 36, figure: 'figure', detail: 'small' },
   regular: { number: 30, figure: 'headline', detail: 'caption' },
   compact: { number: 28, figure: 'title', detail: 'caption' },
+  narrow: { number: 24, figure: 'title', detail: 'caption' },
   tiny: { number: 22, figure: 'label', detail: 'caption' },
 };
 
@@ -36,11 +38,19 @@ export function PumpTileView({ tile, grades, density, onPress }: Props): ReactNo
   const { tone, icon, tinted } = STATUS_LOOKS[status];
   const scale = SCALES[density];
   const full = density === 'large' || density === 'regular';
+  const wordOnTop = full || density === 'narrow';
   const behind = stackedBehind(tile);
+  // The next driver may be waiting at a pump whose tile is taken by the last one's money.
+  const calling = tile.liftedNozzleNo !== null && !tile.live && status !== 'lifted' && t('status.lifted');
   const name = t(`status.${status}`);
 
   const word = (
-    <StatusWord word={density === 'tiny' ? t(`shortStatus.${status}`) : name} icon={icon} tone={tone} small={density !== 'large'} />
+    <StatusWord
+      word={density === 'tiny' || density === 'narrow' ? t(`shortStatus.${status}`) : name}
+      icon={icon}
+      tone={tone}
+      small={density !== 'large'}
+    />
   );
   const sum = figure && (
     <Text
@@ -60,7 +70,7 @@ export function PumpTileView({ tile, grades, density, onPress }: Props): ReactNo
   return (
     <Touchable
       testID={`pump-${pumpNo}`}
-      aria-label={[t('pump', { pump: pumpNo }), name, figure, detail, behind > 0 && t('tile.stacked', { count: behind })]
+      aria-label={[t('pump', { pump: pumpNo }), name, figure, detail, calling, behind > 0 && t('tile.stacked', { count: behind })]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onPress(pumpNo)}
@@ -68,11 +78,12 @@ export function PumpTileView({ tile, grades, density, onPress }: Props): ReactNo
     >
       <View style={styles.row}>
         <PumpNumber pumpNo={pumpNo} tone={tone} side={scale.number} />
-        {full ? word : sum}
+        {wordOnTop ? word : sum}
       </View>
       <View>
         <View style={styles.row}>
-          {full ? sum : word}
+          {wordOnTop ? sum : word}
+          {calling && <Icon name={STATUS_LOOKS.lifted.icon} tone={STATUS_LOOKS.lifted.tone} size={full ? 22 : 14} />}
           {behind > 0 && (
             <Text variant="caption" weight="bold" color={tones.due.onMain} style={[styles.behind, { backgroundColor: tones.due.main }]}>
               +{behind}
@@ -80,7 +91,7 @@ export function PumpTileView({ tile, grades, density, onPress }: Props): ReactNo
           )}
         </View>
         {density !== 'tiny' && (
-          <Text variant={scale.detail} muted numberOfLines={full && !figure ? 3 : 1}>
+          <Text variant={scale.detail} muted numberOfLines={wordOnTop && !figure ? 3 : 1}>
             {detail || ' '}
           </Text>
         )}
@@ -96,6 +107,7 @@ const styles = StyleSheet.create({
   large: { padding: 12 },
   regular: { padding: space.sm },
   compact: { paddingHorizontal: space.sm, paddingVertical: 6, borderRadius: 12 },
+  narrow: { paddingHorizontal: 5, paddingTop: 5, paddingBottom: 6, borderRadius: 12 },
   tiny: { justifyContent: 'space-evenly', paddingHorizontal: space.xs, borderRadius: radius.md },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   shrinks: { flexShrink: 1 },

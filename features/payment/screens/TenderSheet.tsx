@@ -5,15 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useArrowKeys } from '@/features/forecourt/hooks/useArrowKeys';
 import { AmountEntry } from '@/shared/components/AmountEntry';
 import { Button } from '@/shared/components/Button';
-import { Choices } from '@/shared/components/Choices';
 import { Notice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
 import { showToast } from '@/shared/hooks/toast';
 import { useAction } from '@/shared/hooks/useAction';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useLayout } from '@/shared/hooks/useLayout';
-import { size } from '@/shared/theme/tokens';
 import { AccountChoice } from '../components/AccountChoice';
+import { DoubleTapShield } from '../components/DoubleTapShield';
+import { MethodChoice } from '../components/MethodChoice';
 import { PaymentSummary } from '../components/PaymentSummary';
 import { usePayment, usePumpProblem } from '../hooks/usePayment';
 import { useTender, type Method, type TenderForm } from '../hooks/useTender';
@@ -22,7 +21,6 @@ import { entryWords, methodOptions } from '../tenderWords';
 /** Takes one payment after another until the sale is paid. It opens on exact cash. */
 export function TenderSheet({ sale, onClose }: { sale: Sale; onClose(): void }): ReactNode {
   const { t } = useTranslation('payment');
-  const { short } = useLayout();
   const payment = usePayment();
   const form = useTender(sale);
   const pumpProblem = usePumpProblem(sale);
@@ -53,20 +51,22 @@ export function TenderSheet({ sale, onClose }: { sale: Sale; onClose(): void }):
   return (
     <Sheet
       title={t('title')}
-      width={short ? size.wide : undefined}
       // A payment under way goes through whether or not the sheet is there, and its change must be seen.
       onClose={() => busy || onClose()}
       footer={
-        <Button
-          grow
-          large
-          variant="pay"
-          testID="confirm-payment"
-          label={action}
-          disabledReason={!busy && pumpProblem}
-          busy={busy}
-          onPress={take}
-        />
+        <>
+          <Button
+            grow
+            large
+            variant="pay"
+            testID="confirm-payment"
+            label={action}
+            disabledReason={!busy && pumpProblem}
+            busy={busy}
+            onPress={take}
+          />
+          <DoubleTapShield />
+        </>
       }
     >
       {form.due === 0 ? (
@@ -85,7 +85,7 @@ export function TenderSheet({ sale, onClose }: { sale: Sale; onClose(): void }):
           {...entry}
         >
           {summary}
-          <Choices label={t('methods')} options={methods} value={form.method} onChange={chooseMethod} />
+          <MethodChoice label={t('methods')} options={methods} value={form.method} onChange={chooseMethod} />
           {form.method === 'account' && <AccountChoice form={{ ...form, choose }} />}
         </AmountEntry>
       )}

@@ -18,7 +18,7 @@ export function TotalBar({ sale, onOpen, onPay }: { sale: Sale | null; onOpen():
     ? t('fill.title', { pump: sale.fueling.pumpNo })
     : sale?.lines.length
       ? t('items', { count: itemCount(sale) })
-      : t('empty');
+      : t('emptyShort');
   const detail = sale?.discountTotal ? t('discountOf', { amount: -sale.discountTotal }) : sale?.lines.at(-1)?.name;
   return (
     <Row style={styles.bar}>
@@ -48,6 +48,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  summary: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingLeft: space.sm, paddingRight: 10 },
+  summary: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingLeft: space.sm },
   title: { flexShrink: 1 },
 }));

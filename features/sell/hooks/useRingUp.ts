@@ -20,13 +20,14 @@ export interface RingUp {
 /** The ways into the cart. `onTaken` is called whenever one of them has led somewhere. */
 export function useRingUp(onTaken: () => void): RingUp {
   const { t } = useTranslation('sell');
-  const { cart, productFinder, lookups } = useServices();
+  const { api, cart, productFinder, lookups } = useServices();
   const edits = useCartEdits();
   const [heldBack, setHeldBack] = useState<Product[]>([]);
   const checked = useRef({ saleId: '', age: 0 });
+  const saleInCart = (): string | undefined => cart.store.getState().sale?.id;
 
   const add = useStableCallback((product: Product) => {
-    const ageKnown = checked.current.saleId === cart.store.getState().sale?.id ? checked.current.age : 0;
+    const ageKnown = checked.current.saleId === saleInCart() ? checked.current.age : 0;
     if (product.active && ageNeededFor([product]) > ageKnown) setHeldBack(others => [...others, product]);
     else void edits.add(product);
     onTaken();
@@ -35,8 +36,12 @@ export function useRingUp(onTaken: () => void): RingUp {
   const takeCode = useStableCallback(async (code: string) => {
     const product = await productFinder.byBarcode(code);
     if (product) return add(product);
+    const scannedFor = saleInCart();
     const found = await lookups.cardOrCoupon(code);
-    if (!found) throw new Refusal('sell:refusal.unknownCode', { code: code.slice(0, 40) });
+    const { online } = api.connection.getState();
+    if (!found) throw new Refusal(online ? 'sell:refusal.unknownCode' : 'sell:refusal.unknownOffline', { code: code.slice(0, 40) });
+    // A slow answer must not put this customer's card on the next one's sale.
+    if (scannedFor && scannedFor !== saleInCart()) throw new Refusal('sell:refusal.answeredLate');
     if ('card' in found) await cart.attachCustomer(found.card.customer);
     else await cart.addCoupon(found.coupon).then(() => showToast(t('couponAdded', { code: found.coupon.code })));
     onTaken();

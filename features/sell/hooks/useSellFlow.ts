@@ -83,14 +83,15 @@ export function useSellFlow(): [Task | null, SellFlow] {
   useEffect(() => {
     const unanswered = saleBook.open.find(sale => sale.pendingCard !== null);
     if (!unanswered) return;
-    cart.openFill(unanswered.id);
+    if (unanswered.settlement === 'due') cart.openFill(unanswered.id);
     setTask({ kind: 'payment', saleId: unanswered.id });
   }, [cart, saleBook]);
 
   const { params } = useRoute<RouteProp<TabParams, 'Sell'>>();
   useEffect(() => {
-    if (params?.pumpNo) setTask({ kind: 'pump', pumpNo: params.pumpNo });
-    if (params?.pumpNo) navigation.setParams({ pumpNo: undefined });
+    if (!params?.pumpNo) return;
+    setTask({ kind: 'pump', pumpNo: params.pumpNo });
+    navigation.setParams({ pumpNo: undefined });
   }, [params, navigation]);
 
   return [task, flow];

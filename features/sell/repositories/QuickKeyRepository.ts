@@ -27,7 +27,7 @@ export const QuickKeyRepository = {
       limit
     ),
 
-  /** For a till that has sold little yet. Goods that cannot be scanned need a key most. */
+  /** For a till that has sold little yet. Goods with no barcode, or only a short code of the shop's own, need a key most. */
   starters: (reader: Reader, limit: number): Promise<Product[]> =>
-    reader.docs(`SELECT doc FROM product WHERE ${ON_SALE} ORDER BY barcode_key IS NOT NULL, search_key LIMIT ?`, limit),
+    reader.docs(`SELECT doc FROM product WHERE ${ON_SALE} ORDER BY length(barcode_key), barcode_key, search_key LIMIT ?`, limit),
 };
