@@ -16,6 +16,7 @@ export function sellTab(page: Page) {
   const onPhone = () => page.viewportSize().width < 768;
 
   async function chooseFuel({ pump: pumpNo, grade = '95' }: Fuel, mode: string) {
+    await expect(pump(pumpNo)).not.toContainText('Controller unreachable');
     await pump(pumpNo).click();
     const sheet = pumpSheet(pumpNo);
     await sheet.getByRole('radio', { name: new RegExp(`^${grade}`) }).click();
@@ -39,6 +40,16 @@ export function sellTab(page: Page) {
     receipt,
     statusStrip: page.getByTestId('status-strip'),
 
+    /** Presses buttons by their names, one after another. */
+    async tap(...names: string[]) {
+      for (const name of names) await button(name).click();
+    },
+    fill: (label: string, text: string) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
+    /** Opens a pump, and presses one of the buttons there. */
+    async atPump(pumpNo: number, action: string) {
+      await pump(pumpNo).click();
+      await tab.tap(action);
+    },
     async openCart() {
       if (onPhone() && !(await cart.isVisible())) await page.getByTestId('cart-summary').click();
       await expect(cart).toBeVisible();

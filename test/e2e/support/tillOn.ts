@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { sellTab } from '../screens/sell';
 import { signInScreens } from '../screens/signIn';
 import { checkScreen } from './checkScreen';
@@ -26,6 +26,7 @@ export function tillOn(page: Page) {
       await screens.bind(name);
       await screens.unlock(as);
       await screens.openShift(float);
+      await expect(page.getByTestId('status-strip')).toContainText('Synced');
     },
     async restart(as = 'cashier') {
       await page.reload();
