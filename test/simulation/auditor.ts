@@ -102,7 +102,7 @@ async function* overspending({ query, seen }) {
       yield `${id} passed its daily limit in sales that were all held`;
   }
   for (const { id, gained } of await query(
-    `select customer_id as id, sum(points) filter (where kind not in ('sale', 'void')) as gained from points_entry group by 1`
+    `select customer_id as id, sum(points) filter (where kind not in ('sale', 'void') and points > 0) as gained from points_entry group by 1`
   )) {
     const theirs = list => list.filter(({ payload }) => payload.customerId === id);
     if (sum(theirs(guarded), sale => sale.points_redeemed) > Number(gained) + sum(theirs(sales), sale => sale.payload.pointsEarned))

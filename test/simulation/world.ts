@@ -118,7 +118,7 @@ export async function startWorld(template: string) {
           counter.losePushReply = false;
           throw new Error('The connection was reset');
         }
-        if (saleId && response.status === 200) counter.lastHold = saleId;
+        if (saleId && response.status === 200 && response.data.includes(saleId)) counter.lastHold = saleId;
         return response;
       } finally {
         activity += 1;
