@@ -1,8 +1,8 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { authRoutes } from './auth/routes';
 import { cardRoutes } from './cards/routes';
 import { controllerKeyRoutes } from './forecourt/routes';
@@ -69,7 +69,9 @@ export async function buildServer({ db, settings }: ServerDeps, logStream?: { wr
     log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime), ...who }, 'request');
   });
 
-  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY } });
+  // Fastify's own plugin would parse the policy again for every request.
+  const setSecurityHeaders = helmet({ contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY } });
+  app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   await app.register(cors, { origin: settings.CORS_ORIGINS, methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'], maxAge: 86_400 });
   // The quickest level already shrinks a first pull sixfold, and a pull with nothing new is not worth the time.
   await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1 }, threshold: 8192, globalDecompression: false });

@@ -93,12 +93,12 @@ export function callerOf({ caller }: Pick<FastifyRequest, 'caller'>): Caller {
 export function staffOf(request: Pick<FastifyRequest, 'caller'>): StationCaller {
   const { stationId, ...caller } = callerOf(request);
   if (stationId === null) throw new Error("The route's access does not ask for a station");
-  return { ...caller, stationId };
+  return { stationId, ...caller };
 }
 
 /** On a route for a till. */
 export function tillOf(request: Pick<FastifyRequest, 'caller'>): Till {
   const { device, ...caller } = staffOf(request);
   if (!device) throw new Error("The route's access does not ask for a device");
-  return { ...caller, device };
+  return { device, ...caller };
 }

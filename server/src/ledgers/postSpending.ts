@@ -35,6 +35,6 @@ export async function postSpending(
       : null;
   return {
     accountRevision: charged?.revision,
-    points: customer?.points ? { ...cause, customerId: customer.id, points: customer.points } : undefined,
+    points: customer?.points ? { customerId: customer.id, points: customer.points, ...cause } : undefined,
   };
 }

@@ -54,7 +54,11 @@ export function arrivalOf(device: BoundDevice, body: unknown): Arrival {
   const parsed = outboxItemSchema.safeParse(body);
   const outline = (parsed.data?.payload ?? outlineSchema.safeParse(payload).data ?? {}) as Partial<z.infer<typeof outlineSchema>>;
   return {
-    ...{ device, id, seq, sentAt, body },
+    device,
+    id,
+    seq,
+    sentAt,
+    body,
     // With the station in the hash, another station's item is never taken for a repeat.
     hash: digestOf(`${device.stationId} ${stringify({ entity, payload })}`),
     item: parsed.success ? parsed.data : unreadable(firstIssue(parsed.error)),

@@ -39,6 +39,7 @@ const read = statement<{ given: object }, Facts>(
 export async function loadFacts(db: Queryable, arrival: Arrival): Promise<Facts> {
   const { id: deviceId, stationId } = arrival.device;
   const item = itemOf(arrival);
-  const about = { deviceId, stationId, itemId: arrival.id, dependsOn: item?.dependsOn, counter: counterOf(arrival) };
-  return only(await read(db, { given: { ...about, ...(item?.entity === 'sale' && saleQuestion(item.payload, stationId)) } }));
+  const question = item?.entity === 'sale' && saleQuestion(item.payload, stationId);
+  const given = { deviceId, stationId, itemId: arrival.id, dependsOn: item?.dependsOn, counter: counterOf(arrival), ...question };
+  return only(await read(db, { given }));
 }

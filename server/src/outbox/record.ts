@@ -33,7 +33,12 @@ function arrivalParams(arrival: Arrival, facts: Facts, findings: readonly Findin
   const isNew = facts.firstHash === null;
   const flags = [...findings.map(finding => ({ saleId, ...finding })), ...(isNew ? tillFindings(arrival, facts) : [])];
   return {
-    ...{ id, seq, hash, entity, isNew, ...originOf(device) },
+    id,
+    seq,
+    hash,
+    entity,
+    isNew,
+    ...originOf(device),
     counter: counterOf(arrival),
     flags: JSON.stringify(flags.map(finding => ({ ...finding, ...originOf(device) }))),
     heldSaleId: entity === 'sale' ? saleId : null,
@@ -63,9 +68,15 @@ export async function recordAccepted(
   findings?: Finding[]
 ): Promise<Revisions> {
   const { saleRows, ...rest } = effects;
-  const json = { sales: saleRows?.sales, lines: saleRows?.lines, payments: saleRows?.payments, payload: itemOf(arrival)?.payload };
-  const texts = Object.fromEntries(Object.entries(json).map(([name, value]) => [name, JSON.stringify(value)]));
-  return only(await accept(db, { ...arrivalParams(arrival, facts, findings), ...rest, ...texts }));
+  const params = {
+    sales: JSON.stringify(saleRows?.sales),
+    lines: JSON.stringify(saleRows?.lines),
+    payments: JSON.stringify(saleRows?.payments),
+    payload: itemOf(arrival)?.payload,
+    ...arrivalParams(arrival, facts, findings),
+    ...rest,
+  };
+  return only(await accept(db, params));
 }
 
 const keep = statement<object>(

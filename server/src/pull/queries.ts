@@ -45,7 +45,7 @@ const SECTIONS = {
   accounts: { select: fields.accountFields, table: 'account', key: 'id', changed: CHANGED, join: '' },
   customers: { select: fields.customerFields, table: 'customer', key: 'id', changed: CHANGED, join: '' },
 };
-export type Section = keyof typeof SECTIONS;
+type Section = keyof typeof SECTIONS;
 export const SECTION_ORDER = Object.keys(SECTIONS) as Section[];
 
 const oldestTransaction = statement<object, { start: Date }>(

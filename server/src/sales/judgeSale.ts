@@ -43,7 +43,7 @@ export const judgeSale: Judge<'sale', Queryable> = (db, { id: itemId, payload: s
     approvals: [sale.writeOff?.approvedBy, sale.fueling?.typedBy].flatMap(by => (by ? { by, at } : [])),
     async apply() {
       const couponsUsed = sale.couponCodes.filter(code => !facts.couponsTaken.includes(code));
-      const cause = { ...ledgerNotes(sale), kind: 'sale', stationId: device.stationId, actor: sale.operator, at } as const;
+      const cause = { kind: 'sale', stationId: device.stationId, actor: sale.operator, at, ...ledgerNotes(sale) } as const;
       return { saleRows, ...(await postSpending(db, { ...bookedSpending(sale), couponsUsed }, cause)) };
     },
   };

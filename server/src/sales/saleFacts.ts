@@ -51,8 +51,8 @@ export const balancesOf = ({
 
 export function saleQuestion(sale: Sale, stationId: string): object {
   return {
-    ...balancesOf(sale),
     saleId: sale.id,
+    ...balancesOf(sale),
     day: sale.accountUse?.day,
     deliveryId: sale.fueling?.delivery?.id,
     terms: termsOf(sale, stationId),

@@ -33,7 +33,7 @@ export function saleRowsOf(record: Sale, device: Pick<BoundDevice, 'id' | 'stati
   const fuel = fuelLineOf(record);
 
   const payments = [
-    ...record.payments.map(paid => ({ ...paid, kind: 'payment' as const })),
+    ...record.payments.map(paid => ({ kind: 'payment' as const, ...paid })),
     ...record.refunds.map(back => ({
       ...back,
       kind: back.state === 'given' ? ('refund' as const) : ('unclaimedRefund' as const),
@@ -46,13 +46,14 @@ export function saleRowsOf(record: Sale, device: Pick<BoundDevice, 'id' | 'stati
     return { saleId: id, position, productId, kind, quantity, unitPrice, taxRate, discount, net: lineNet(line) };
   });
 
+  // On Node 20, a literal that begins with a spread is many times slower to add to.
   const row = {
+    stationId: device.stationId,
+    deviceId: device.id,
     ...{ id, shiftId, at, customerId, settlement, subtotal, discountTotal, pointsRedeemed, pointsEarned, total, payMethod, waived },
     ...placing,
     ...localTimeOf(at, device.timeZone),
     ...sumsByMethod(payments),
-    stationId: device.stationId,
-    deviceId: device.id,
     receiptNumber: record.receiptNumber && receiptNumberText(record.receiptNumber),
     operatorId: record.operator.id,
     accountId: record.accountUse?.accountId ?? null,
