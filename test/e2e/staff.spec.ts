@@ -23,7 +23,7 @@ test('management: a forgotten password is reset with a mailed code', async ({ fr
   await expect(page.getByRole('heading', { name: 'Bind this device' })).toBeVisible();
 });
 
-test('management: staff and tills are managed from a browser that is not bound', async ({ till, anotherTill }) => {
+test('management: staff and tills are managed from a browser that is not bound', async ({ till, anotherTill, server }) => {
   const desk = await anotherTill();
   const { page } = desk;
   const { press, fill, button } = office(page);
@@ -55,8 +55,19 @@ test('management: staff and tills are managed from a browser that is not bound',
   await press('Reset');
   await expect(page.getByText('To be chosen at the next sign-in')).toBeVisible();
 
+  await press('Station details');
+  await fill({ 'Time zone': 'Asia/Tokyo' });
+  await server.query(`update station set name = 'Renamed Road', version = version + 1`);
+  await press('Save');
+  await expect(page.getByText('Someone else has changed this meanwhile')).toBeVisible();
+  await press('Save');
+  await expect(page.getByText('Someone else has changed this meanwhile')).toBeHidden();
+  expect(await server.query('select name, time_zone from station')).toEqual([{ name: 'Renamed Road', time_zone: 'Asia/Tokyo' }]);
+
+  await server.query(`update device set bound_at = '2026-01-01T20:00Z'`);
   await press('Tills');
   await press(/^Till 1/);
+  await expect(page.getByText(/2 Jan 2026, 0?5:00/)).toBeVisible();
   await desk.checkScreen('tills');
   await press('Revoke this till');
   await press('Revoke');

@@ -21,6 +21,7 @@ export function AttentionCard({ item }: { item: AttentionItem }): ReactNode {
       .split(',')
       .map(value => textOf(`attention:${name}.${value.trim()}`))
       .join(', ');
+  const missing = kind === 'receiptGap' && { count: Number(details.to) - Number(details.from) + 1 };
 
   const facts: Fact[] = [
     [t(kind === 'silentTill' ? 'fact.lastContact' : 'fact.at'), format.dateTime(item.at)],
@@ -38,7 +39,7 @@ export function AttentionCard({ item }: { item: AttentionItem }): ReactNode {
 
   return (
     <Card title={t(`kind.${kind}.title`)} gap="sm">
-      <Text>{textOf(`attention:kind.${kind}.what`, details)}</Text>
+      <Text>{textOf(`attention:kind.${kind}.what`, { ...details, ...missing })}</Text>
       <Notice tone="warning" message={refusal && errorText(new ApiError(409, refusal))} />
       <Facts facts={facts} />
       <Notice tone="info" title={t('whatToDo')} message={!item.closedAt && t(`kind.${kind}.advice`)} />

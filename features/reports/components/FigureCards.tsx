@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Card } from '@/shared/components/Card';
+import { useSideBySide } from '@/shared/components/ListDetail';
 import { Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
-import { size, type Tone } from '@/shared/theme/tokens';
+import type { Tone } from '@/shared/theme/tokens';
 
 export interface Figure {
   label: string;
@@ -13,10 +14,10 @@ export interface Figure {
 
 /** Two to a row, or four where there is room. */
 export function FigureCards({ figures }: { figures: readonly Figure[] }): ReactNode {
-  const [roomy, setRoomy] = useState(false);
+  const roomy = useSideBySide();
   const longest = Math.max(...figures.map(({ value }) => value.length));
   return (
-    <Row wrap align="stretch" onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.width >= size.wide)}>
+    <Row wrap align="stretch">
       {figures.map(({ label, value, note, tone }) => (
         <Card key={label} role="group" aria-label={label} gap="xs" style={{ flexGrow: 1, flexBasis: roomy ? '20%' : '40%' }}>
           <Text variant="small" muted>

@@ -5,10 +5,11 @@ import { PeriodPicker } from '@/features/management/components/PeriodPicker';
 import type { PeriodChoice } from '@/features/management/hooks/usePeriod';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
-import { Row } from '@/shared/components/Stack';
+import { Column, Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import type { Action } from '@/shared/hooks/useAction';
 import { useFormat } from '@/shared/hooks/useFormat';
+import { useLayout } from '@/shared/hooks/useLayout';
 
 interface Props {
   choice: PeriodChoice;
@@ -16,18 +17,23 @@ interface Props {
   exporting: Action;
 }
 
-/** Chooses a report's period, spells it out, and exports it. */
+/** Chooses a report's period, spells it out where there is room, and exports it. */
 export function PeriodBar({ exporting, ...picker }: Props): ReactNode {
   const { t } = useTranslation('reports');
   const format = useFormat();
+  const { short } = useLayout();
   const { from, to } = picker.choice.period;
   return (
     <>
-      <PeriodPicker {...picker} />
+      {!short && <PeriodPicker {...picker} />}
       <Row>
-        <Text variant="label" grow>
-          {from === to ? format.day(from) : `${format.day(from)} – ${format.day(to)}`}
-        </Text>
+        <Column grow>
+          {short ? (
+            <PeriodPicker {...picker} />
+          ) : (
+            <Text variant="label">{from === to ? format.day(from) : `${format.day(from)} – ${format.day(to)}`}</Text>
+          )}
+        </Column>
         <Button variant="text" icon="download" label={t('csv')} aria-label={t('export')} busy={exporting.busy} onPress={exporting.run} />
       </Row>
       <Notice message={exporting.error} />

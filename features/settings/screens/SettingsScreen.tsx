@@ -3,6 +3,7 @@ import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { leaveEdits } from '@/shared/hooks/useUnsavedChanges';
+import { useRefreshOnReturn } from '@/features/management/hooks/useRefreshOnReturn';
 import { useShift } from '@/features/shifts/hooks/useShift';
 import { useOperator } from '@/features/sign-in/hooks/useOperator';
 import { useSession } from '@/features/sign-in/hooks/useSession';
@@ -23,6 +24,7 @@ export function SettingsScreen({ sections }: { sections: SettingsSection[] }): R
   const has = { device: useSession(({ device }) => device !== null), shift: useShift() !== null, password: true };
   const listed = sections.filter(section => hasRole(role, section.role) && (section.needs ?? []).every(need => has[need]));
 
+  useRefreshOnReturn();
   const { params } = useRoute<RouteProp<TabParams, 'Settings'>>();
   const [openId, setOpenId] = useState(params?.section);
   useEffect(() => {

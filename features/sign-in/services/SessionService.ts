@@ -7,6 +7,7 @@ import {
   type BindRequest,
   type Device,
 } from '@pumpside/domain/api/auth';
+import type { Station } from '@pumpside/domain/catalogue';
 import { Refusal } from '@pumpside/domain/refusal';
 import { employeeSchema, type Employee } from '@pumpside/domain/staff';
 import type { z } from 'zod';
@@ -113,6 +114,12 @@ export class SessionService {
 
   setCarryingOn(carryingOn: boolean): void {
     this.store.setState({ carryingOn });
+  }
+
+  /** An unbound device never pulls, so it would go on showing money and dates as they were at sign-in. */
+  noteStationChanged(changes: Partial<Station>): Promise<void> {
+    const signedIn = this.requireSignedIn();
+    return this.state.save({ signedIn: { ...signedIn, station: signedIn.station && { ...signedIn.station, ...changes } } });
   }
 
   noteGuideShown(): Promise<void> {

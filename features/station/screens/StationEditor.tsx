@@ -1,27 +1,27 @@
-import { saveStation, stationDetailsSchema, type StationSettings } from '@pumpside/domain/api/station';
+import { stationDetailsSchema, type StationSettings } from '@pumpside/domain/api/station';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorPage } from '@/features/management/components/EditorFrame';
 import { useEditor } from '@/features/management/hooks/useEditor';
-import { useServer } from '@/features/management/hooks/useServer';
 import { Card } from '@/shared/components/Card';
 import { KeyValue } from '@/shared/components/KeyValue';
 import { DecimalField } from '@/shared/forms/DecimalField';
 import { TextField } from '@/shared/forms/TextField';
 import { typedPercent } from '@/shared/forms/typed';
 import { useFormat } from '@/shared/hooks/useFormat';
+import { useSaveStation } from '../hooks/useSaveStation';
 
 const schema = stationDetailsSchema.extend({ taxRate: typedPercent });
 
 export function StationEditor({ settings, onSaved }: { settings: StationSettings; onSaved?(): void }): ReactNode {
   const { t } = useTranslation('station');
   const format = useFormat();
-  const call = useServer();
+  const save = useSaveStation();
   const { version, currencyFixed, ...details } = settings;
   const editor = useEditor({
     schema,
     values: { ...details, taxRate: format.typed(details.taxRate, 3).replace(/[.,]?0{1,3}$/, '') },
-    save: edited => call(saveStation, { body: { ...edited, version } }).then(onSaved),
+    save: edited => save({ ...edited, version }).then(onSaved),
     refusals: { unsupportedCurrency: 'currency' },
   });
   const labels = t('field', { returnObjects: true });

@@ -9,7 +9,8 @@ import { device } from '../stations/schema';
 import type { StationPeriod } from './stationPeriod';
 import { figureFields } from './takings';
 
-const ofShift = (figure: SQL<number>): SQL<number> => sql`(select ${figure} from takings where shift_id = shift.id)`;
+const ofShift = (figure: SQL<number>): SQL<number> =>
+  sql`(select ${figure} from takings where shift_id = shift.id and station_id = shift.station_id)`;
 
 export async function pageOfShifts(db: Queryable, { stationId, first, last }: StationPeriod, query: PageQuery): Promise<Page<ShiftRow>> {
   const { id, openedAt, openingFloat, closedAt, expectedCash, countedCash } = shift;
