@@ -39,7 +39,8 @@ export function cashierAt(world, counter) {
     async pay(sale, tender) {
       const due = outstanding(sale);
       try {
-        return cashier.shown(await cashier.spending(() => till.payment.pay(sale.id, due, due === 0 ? { method: 'none' } : tender)));
+        const pay = () => till.payment.pay(sale.id, due, due === 0 ? { method: 'none' } : tender);
+        return cashier.shown(await (due === sale.total || tender.method === 'account' ? cashier.spending(pay) : pay()));
       } finally {
         // After a crash the cashier keeps the cash if the till shows it as taken, and hands it back if not.
         const stored = till.disk.db.get(`SELECT json_array_length(doc, '$.payments') AS payments FROM sale WHERE id = ?`, sale.id);

@@ -111,3 +111,19 @@ test('a declined card frees the coupon that it held', async () => {
   await till.payment.declineCard(id);
   expect((await eventually(() => other.payCash())).total).toBe(1700);
 });
+
+test('an over-run can be paid although its coupon has since been used elsewhere', async () => {
+  const till = await rig.addTill({ scripted: true });
+  till.internet.set(false);
+  await till.cart.addFuel('2-1', { mode: 'volume', value: 1000 });
+  await till.addCoupon(COUPONS.singleUse);
+  const { id } = await till.payCash();
+  await rig.server.query('update coupon set used_at = now() where code = $1', COUPONS.singleUse);
+  till.internet.set(true);
+  await till.sync.syncNow();
+
+  till.controller.finish(2, '10.50');
+  await till.untilPump(2, 'toPay');
+  till.cart.openFill(id);
+  expect(await till.payCash()).toMatchObject({ settlement: 'paid', total: 1589 });
+});

@@ -2,6 +2,7 @@ import { dayIn } from '@pumpside/domain/days';
 import { cents, type Cents } from '@pumpside/domain/money';
 import { accountShare, accountUseFor, type AccountShare, type Vehicle } from '@pumpside/domain/sale/accountShare';
 import { completed, outstanding } from '@pumpside/domain/sale/balance';
+import { paymentStarted } from '@pumpside/domain/sale/cartEvents';
 import type { Payment } from '@pumpside/domain/sale/payment';
 import { checkReadyForMoney, reducePayment, type PaymentEvent } from '@pumpside/domain/sale/paymentEvents';
 import { refuse } from '@pumpside/domain/sale/refuse';
@@ -55,15 +56,15 @@ export class PaymentService {
       }
       this.checkPump(sale);
       const paid = await this.withTender(sale, tender);
-      return this.store(paid, write =>
-        guard.commit(
-          paid,
-          this.unlessChanged(before, tx => {
-            this.checkPump(sale);
-            return write(tx);
-          })
-        )
-      );
+      // Once money has moved, what the sale already claims stands. Refusing it now could leave an over-run that nobody can pay.
+      const claimsStand = paymentStarted(before) && tender.method !== 'account';
+      return this.store(paid, write => {
+        const checked = this.unlessChanged(before, tx => {
+          this.checkPump(sale);
+          return write(tx);
+        });
+        return claimsStand ? db.write(checked) : guard.commit(paid, checked);
+      });
     });
   }
 
