@@ -140,4 +140,8 @@ test("a customer's card: enrolling, coupons, activity and a replacement", async 
   await loyalty.find(newCode);
   await loyalty.confirmAttach();
   await expect(till.payButton).toHaveText('Pay €6.50');
+  await till.openCoupon();
+  await loyalty.tryCoupon(COUPONS.belowMinimum);
+  await expect(page.getByRole('alert')).toContainText('at least €150.00');
+  await till.checkScreen('coupon');
 });
