@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 type Leave = () => void;
 
@@ -38,6 +39,13 @@ export function useUnsavedChanges(unsaved: boolean): DiscardQuestion {
       stopListening?.();
     };
   }, [unsaved, navigation]);
+
+  useEffect(() => {
+    if (!unsaved || Platform.OS !== 'web') return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [unsaved]);
 
   return {
     open: waiting !== null,

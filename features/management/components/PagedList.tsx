@@ -7,6 +7,7 @@ import { Loaded } from '@/shared/components/Loaded';
 import { Notice } from '@/shared/components/Notice';
 import { SearchField } from '@/shared/components/SearchField';
 import { Column } from '@/shared/components/Stack';
+import { useLayout } from '@/shared/hooks/useLayout';
 import { errorText } from '@/shared/locales/errorText';
 import { space } from '@/shared/theme/tokens';
 import type { Paged } from '../hooks/usePagedList';
@@ -32,6 +33,8 @@ export function PagedList<Item extends { id: string | number }>({
   renderItem,
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation(['management', 'common']);
+  // A phone held sideways has no room to keep the header in view.
+  const { short } = useLayout();
   const nothing = list.search ? { icon: 'magnify' as const, title: t('list.noMatch'), message: t('list.noMatchHelp') } : empty;
   return (
     <Column grow gap="none">
@@ -42,7 +45,7 @@ export function PagedList<Item extends { id: string | number }>({
           onChangeText={list.setSearch}
           trailing={list.fetching && list.data && <ActivityIndicator aria-label={t('common:loading')} style={styles.spinner} />}
         />
-        {header}
+        {!short && header}
         {list.data && list.error ? (
           <Notice tone="warning" message={errorText(list.error)} action={{ label: t('common:retry'), onPress: list.refetch }} />
         ) : null}
@@ -54,6 +57,13 @@ export function PagedList<Item extends { id: string | number }>({
             data={items}
             keyExtractor={item => String(item.id)}
             renderItem={({ item }) => renderItem(item)}
+            ListHeaderComponent={
+              short && header ? (
+                <Column gap="sm" style={styles.header}>
+                  {header}
+                </Column>
+              ) : null
+            }
             ListEmptyComponent={<EmptyState {...nothing} />}
             onEndReached={list.loadMore}
             onEndReachedThreshold={1}
@@ -66,4 +76,4 @@ export function PagedList<Item extends { id: string | number }>({
   );
 }
 
-const styles = StyleSheet.create({ spinner: { marginRight: space.sm } });
+const styles = StyleSheet.create({ header: { padding: space.md, paddingTop: 0 }, spinner: { marginRight: space.sm } });

@@ -60,7 +60,10 @@ export function useEditor<Values extends FieldValues, Output>({
     try {
       if ((await save(edited)) === false) return;
     } catch (reason) {
-      const field = reason instanceof ApiError && refusals?.[reason.body.code];
+      const code = reason instanceof ApiError ? reason.body.code : '';
+      // The record has been read again by now, so the next save goes out on its new version.
+      if (code === 'editConflict') return setClashing([]);
+      const field = refusals?.[code];
       if (!field) throw reason;
       return form.setError(field, { message: errorText(reason) }, { shouldFocus: true });
     }

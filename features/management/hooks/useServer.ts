@@ -1,6 +1,7 @@
 import type { Endpoint, InputOf, ReplyOf } from '@pumpside/domain/api/endpoint';
 import { keepPreviousData, skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { dequal } from 'dequal';
+import { useCallback, useEffect, useRef } from 'react';
 import { ApiError } from '@/shared/api/errors';
 import { useServices } from '@/shared/hooks/useServices';
 
@@ -40,10 +41,18 @@ export function useServerData<Route extends Endpoint>(
   { keepPrevious = false }: { keepPrevious?: boolean } = {}
 ): UseQueryResult<ReplyOf<Route>> {
   const { management } = useServices();
-  return useQuery({
+  const queryKey = [SERVER_DATA, route.path, input];
+  const shown = useRef<{ queryKey: unknown; data: unknown }>(undefined);
+  const query = useQuery({
     ...FRESH,
-    queryKey: [SERVER_DATA, route.path, input],
+    queryKey,
+    // The lock hides a screen, and the cache then drops its reply. Coming back without one would close a half-filled form.
+    initialData: () => (dequal(shown.current?.queryKey, queryKey) ? shown.current?.data : undefined),
     queryFn: input === null ? skipToken : (): Promise<unknown> => management.call(route, input),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   }) as UseQueryResult<ReplyOf<Route>>;
+  useEffect(() => {
+    if (!query.isPlaceholderData) shown.current = { queryKey, data: query.data };
+  });
+  return query;
 }

@@ -55,6 +55,7 @@ test.each([
   ['Tea,2.50,"80656074,80085430",', 'not valid'],
   ['Tea,2.50,,0.21', 'fraction or a percentage'],
   ['COFFEE,2.60,,', 'duplicate of row 2'],
+  ['-----,2.50,,', 'not valid'],
   ['Total,2.50,,', 'totals'],
   ['"Tea,2.50,,\nWiper 15",9.00,,', 'not closed'],
 ])('the row %j is left out: %s', async (row, cause) => {
@@ -89,6 +90,12 @@ test("a variant without a name takes its group's", async () => {
   const { rows, problems } = await read('Handle,Name,Option 1 value,Price [Shop]\nwash,Wash,Quick,6\nwash,,Full,9\nwax,,Hot,4');
   expect(rows.map(({ name }) => name)).toEqual(['Wash (Quick)', 'Wash (Full)']);
   expect(problems).toMatchObject([{ row: 4 }]);
+});
+
+test('an encoding that too few letters give away can be chosen', async () => {
+  const file = iconv.encode('Name,Price\nВода,1.10', 'windows-1251');
+  expect((await read(file, { encoding: 'windows-1251' })).rows).toMatchObject([{ name: 'Вода' }]);
+  expect((await read(file, { encoding: 'UTF-8' })).problems[0].message).toContain('cannot be read');
 });
 
 test('a quotation mark that never closes names its row', async () => {

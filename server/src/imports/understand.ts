@@ -51,6 +51,7 @@ function lostItsZero(barcode: string): boolean {
 
 function checkedName(row: Row, name: string | undefined): string {
   if (!name) row.refuse('name', 'empty');
+  if (!/[\p{L}\p{N}]/u.test(name)) row.refuse('name', 'invalid');
   if (TOTAL.test(name)) row.refuse('name', 'totalRow');
   return nameSchema.safeParse(name).data ?? row.refuse('name', 'tooLong');
 }
