@@ -48,6 +48,11 @@ test('management: a price change reaches the till, and a scheduled one begins wh
   const [{ valid_from: begins }] = await server.query('select valid_from from price where price = 1999 and valid_from > now()');
   await till.page.clock.setSystemTime(begins);
   expect(await till.prepay({ pump: 1, grade: 'Diesel', litres: '10' })).toContain('19.99');
+
+  await manage.button('Close').click();
+  await manage.button('Cancel').click();
+  await manage.submit({}, 'Cancel the change');
+  await expect(diesel).not.toContainText('1.999');
 });
 
 test('management: two administrators edit one product, and neither loses their work', async ({
@@ -98,6 +103,12 @@ test('management: a half-filled form outlasts the lock, and the same till sells 
   await manage.button('Shop products').click();
   await confirmPassword();
   await till.checkScreen('products');
+  // The last product is on the second page.
+  await manage.button(/^Banana/).hover();
+  await expect(async () => {
+    await till.page.mouse.wheel(0, 5000);
+    expect(await manage.button(/^Wiper blade/).count()).toBe(1);
+  }).toPass();
   await manage.button('Add a product').click();
   await manage.fill({ Name: 'Snow brush', Price: '4,50' });
   await manage.button('Save').click();

@@ -8,8 +8,6 @@ import { among, found, ownedBy, type Manager, type QueryOf } from '../management
 import { productFields } from '../pull/fields';
 import { price, product, stationProduct } from './schema';
 
-const onSale = sql<boolean>`coalesce(${stationProduct.active}, false)`;
-
 export const productNameFields = { id: product.id, name: product.name, kind: product.kind };
 
 /** Any station's products, on the manager's terms. */
@@ -19,7 +17,7 @@ export function selectProducts(db: Queryable, manager: Manager, cursor: SQL<stri
     ...sold,
     id: product.id,
     price: sql<ManagedProduct['price']>`${sold.price}`,
-    active: onSale,
+    active: sql<boolean>`coalesce(${stationProduct.active}, false)`,
     ownedBy: ownedBy(product.ownerStationId, manager),
     // Each of the two only rises, so their sum changes whenever either does.
     version: sql<number>`${product.version} + coalesce(${stationProduct.version}, 0)`,
@@ -35,10 +33,11 @@ export async function readProducts(db: Queryable, manager: Manager, query: Query
   const page = keyset([product.searchKey, product.id], query);
   // A scanner may add leading zeros that the stored barcode lacks.
   const words = matching(product.searchKey, search?.replace(/^0+(?=\d{7,}$)/, ''));
+  // Asked of the joined row, "not on sale" would be guessed to be common, and looked for one product at a time.
+  const sold = sql`exists (select from station_product as sold where sold.product_id = ${product.id} and sold.station_id = ${manager.stationId} and sold.active)`;
+  const ranges = { onSale: eq(stationProduct.active, true), notOnSale: not(sold) };
   const rows = await selectProducts(db, manager, page.cursor)
-    .where(
-      and(page.after, words, kind && eq(product.kind, kind), range && (range === 'onSale' ? eq(stationProduct.active, true) : not(onSale)))
-    )
+    .where(and(page.after, words, kind && eq(product.kind, kind), range && ranges[range]))
     .orderBy(...page.order)
     .limit(page.limit);
   return page.pageOf(rows);
