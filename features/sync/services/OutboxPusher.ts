@@ -71,7 +71,15 @@ export class OutboxPusher {
     const { item } = queued;
     try {
       const reply = pushReplySchema.refine(({ id }) => id === item.id);
-      return { queued, reply: await this.deps.api.request({ method: 'POST', path: '/sync/outbox', body: item, reply }) };
+      return {
+        queued,
+        reply: await this.deps.api.request({
+          method: 'POST',
+          path: '/sync/outbox',
+          body: { ...item, sentAt: this.deps.clock.now() },
+          reply,
+        }),
+      };
     } catch (error) {
       if (wentUnanswered(error) || !(error instanceof ApiError) || error.status === 403) throw error;
       return { queued, error };

@@ -130,3 +130,12 @@ test('items go in the order made, whatever the clock says', async () => {
     [250, 1000],
   ]);
 });
+
+test('a till whose clock is an hour slow is flagged, and its sale is booked', async () => {
+  const till = await addTill();
+  await rig.server.query(`update device set bound_at = bound_at - interval '1 day'`);
+  till.clock.jumpTo(new Date(Date.now() - 3_600_000).toISOString());
+  await till.sellGoods('Coffee');
+  await till.sync.syncNow();
+  expect([await salesOnServer(), await rig.server.query('select kind from flag')]).toEqual([[250], [{ kind: 'wrongClock' }]]);
+});
