@@ -25,8 +25,6 @@ export interface Registry {
   afterBinding?: keyof Routes;
   tabs?: { [Name in Exclude<keyof TabParams, 'Settings'>]?: TabEntry };
   settings?: SettingsSection[];
-  /** On every top bar of an unlocked till. */
-  topBarActions?: ComponentType[];
   /** On every top bar of a bound till, also locked or signed out, and over every sheet. It is rendered outside any screen too. */
   stopAll?: ComponentType;
   /** Mounted beside the navigator, under the lock, for as long as the till can sell. */

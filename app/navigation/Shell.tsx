@@ -18,19 +18,10 @@ import { ScreenGuard } from './ScreenGuard';
 
 const [StopAll] = registered('stopAll');
 
-function TillActions(): ReactNode {
+function LockButton(): ReactNode {
   const { t } = useTranslation();
   const { operators } = useServices();
-  return (
-    <>
-      {registered('topBarActions')
-        .flat()
-        .map((Action, index) => (
-          <Action key={index} />
-        ))}
-      <IconButton variant="bar" icon="lock-outline" label={t('lock')} onPress={() => operators.lock()} />
-    </>
-  );
+  return <IconButton variant="bar" icon="lock-outline" label={t('lock')} onPress={() => operators.lock()} />;
 }
 
 function useTopBar({ withOperator }: { withOperator: boolean }): TopBarShared {
@@ -41,7 +32,7 @@ function useTopBar({ withOperator }: { withOperator: boolean }): TopBarShared {
     () => ({
       station,
       whoAndWhere: [till, withOperator && operator].filter(Boolean).join(' · '),
-      actions: till !== undefined && withOperator && <TillActions />,
+      lock: till !== undefined && withOperator && <LockButton />,
       stopAll: till !== undefined && StopAll && <StopAll />,
     }),
     [station, till, operator, withOperator]

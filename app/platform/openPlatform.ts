@@ -4,7 +4,7 @@ import { v7 as uuid } from 'uuid';
 import { systemClock } from '@/shared/platform/Clock';
 import type { Log, Platform } from '@/shared/platform/Platform';
 import { documents } from './documents';
-import { claimTill, discoveryHosts, pageOrigin } from './host';
+import { discoveryHosts, pageOrigin } from './host';
 import { network } from './network';
 import { secrets } from './secrets';
 import { openSqlite } from './sqlite';
@@ -12,7 +12,6 @@ import { openSqlite } from './sqlite';
 const log: Log = logger.createLogger({ severity: 'info' });
 
 export async function openPlatform(): Promise<Platform> {
-  await claimTill();
   return {
     sqlite: await openSqlite(),
     secrets,

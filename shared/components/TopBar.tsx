@@ -13,7 +13,7 @@ export interface TopBarShared {
   station?: string;
   /** The till and its operator. */
   whoAndWhere?: string;
-  actions?: ReactNode;
+  lock?: ReactNode;
   stopAll?: ReactNode;
 }
 
@@ -53,7 +53,7 @@ export function TopBar({ title, onBack, middle, actions }: TopBarProps): ReactNo
         </View>
         {middle ? <View style={styles.fill}>{middle}</View> : null}
         {actions}
-        {shared.actions}
+        {shared.lock}
         {shared.stopAll}
       </View>
     </View>
