@@ -4,16 +4,20 @@ import { itemCount } from '@/features/cart/itemCount';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Column } from '@/shared/components/Stack';
 import { SwitchRow } from '@/shared/components/SwitchRow';
+import { isOnControl, useKeys } from '@/shared/hooks/useKeys';
 import { useLayout } from '@/shared/hooks/useLayout';
 import type { FuelOrderForm } from '../hooks/useFuelOrder';
 
 /** The height of a preset's figure, quick amounts and keypad. Taking the same room keeps the choices above from moving. */
 const PRESET_HEIGHT = { usual: 380, compact: 316 };
 
-export function FillUpNote({ order }: { order: FuelOrderForm }): ReactNode {
+export function FillUpNote({ order, onSubmit }: { order: FuelOrderForm; onSubmit(): void }): ReactNode {
   const { t } = useTranslation(['forecourt', 'cart']);
   const { short, compact } = useLayout();
   const { draft, grade } = order;
+  useKeys(event => {
+    if (event.key === 'Enter' && !event.repeat && !isOnControl(event)) onSubmit();
+  });
   return (
     <Column gap="none" style={!short && { minHeight: PRESET_HEIGHT[compact ? 'compact' : 'usual'] }}>
       {draft && order.canTakeCart && (

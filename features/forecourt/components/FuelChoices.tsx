@@ -3,6 +3,7 @@ import { presetModeSchema } from '@pumpside/domain/sale/sale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choices } from '@/shared/components/Choices';
+import { useArrowKeys } from '@/shared/hooks/useArrowKeys';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useNow } from '@/shared/hooks/useNow';
 import type { FuelOrderForm } from '../hooks/useFuelOrder';
@@ -12,6 +13,9 @@ export function FuelChoices({ grades, order }: { grades: PumpGrade[]; order: Fue
   const { t } = useTranslation('forecourt');
   const format = useFormat();
   const now = useNow();
+  const onSale = grades.flatMap(({ nozzleNo, product }) => (product.active ? nozzleNo : []));
+  useArrowKeys('across', onSale, order.nozzleNo, nozzleNo => order.choose({ nozzleNo }));
+  useArrowKeys('down', presetModeSchema.options, order.mode, mode => order.choose({ mode }));
   return (
     <>
       <Choices

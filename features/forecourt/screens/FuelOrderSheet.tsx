@@ -1,7 +1,7 @@
 import { placeOf } from '@pumpside/domain/catalogue';
 import type { PumpTile } from '@pumpside/domain/forecourt/tile';
 import { lineValue } from '@pumpside/domain/pricing/lines';
-import { fuelLineOf, presetModeSchema, type Sale } from '@pumpside/domain/sale/sale';
+import { fuelLineOf, type Sale } from '@pumpside/domain/sale/sale';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +13,9 @@ import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
 import { useAction } from '@/shared/hooks/useAction';
-import { isOnControl, useKeys } from '@/shared/hooks/useKeys';
 import { useAppNavigation } from '@/shared/navigation/routes';
 import { FillUpNote } from '../components/FillUpNote';
 import { FuelChoices } from '../components/FuelChoices';
-import { useArrowKeys } from '../hooks/useArrowKeys';
 import { useFuelOrder, type FuelOrderForm } from '../hooks/useFuelOrder';
 import { useGrades } from '../hooks/usePumps';
 import { useCart } from '@/features/cart/hooks/useCart';
@@ -54,17 +52,6 @@ export function FuelOrderSheet({ tile: { pumpNo, liftedNozzleNo, obstacle }, onP
   const card = useCustomerCard(useCart(({ sale }) => sale?.customerId ?? null)).data;
   const place = useAction(async (then: (sale: Sale) => void) => then(await order.place()));
   const { mode, quote } = order;
-
-  useArrowKeys(
-    'across',
-    grades.map(({ nozzleNo }) => nozzleNo),
-    order.nozzleNo,
-    nozzleNo => order.choose({ nozzleNo })
-  );
-  useArrowKeys('down', presetModeSchema.options, mode, next => order.choose({ mode: next }));
-  useKeys(event => {
-    if (mode === 'fill' && event.key === 'Enter' && !event.repeat && !isOnControl(event)) void place.run(onClose);
-  });
 
   const chargeAccount = (): void => {
     onClose();
@@ -105,7 +92,7 @@ export function FuelOrderSheet({ tile: { pumpNo, liftedNozzleNo, obstacle }, onP
         <Button variant="outline" icon="truck-outline" label={t('order.chargeAccount')} onPress={chargeAccount} />
       )}
       {mode === 'fill' ? (
-        <BesideKeypad keypad={<FillUpNote order={order} />}>
+        <BesideKeypad keypad={<FillUpNote order={order} onSubmit={() => place.run(onClose)} />}>
           <FuelChoices grades={grades} order={order} />
         </BesideKeypad>
       ) : (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Choices } from '@/shared/components/Choices';
 import { Notice } from '@/shared/components/Notice';
 import { Select } from '@/shared/components/Select';
+import { useLayout } from '@/shared/hooks/useLayout';
 import type { TenderForm } from '../hooks/useTender';
 
 /** A fleet with more vehicles gets a list to search. */
@@ -10,8 +11,9 @@ const PLATES_IN_A_ROW = 3;
 
 export function AccountChoice({ form: { offers = [], offer, plate, choose } }: { form: TenderForm }): ReactNode {
   const { t } = useTranslation('payment');
+  const { short } = useLayout();
   const plates = offer?.account.vehiclePlates.map(value => ({ value, label: value })) ?? [];
-  const Plates = plates.length > PLATES_IN_A_ROW ? Select : Choices;
+  const Plates = plates.length > PLATES_IN_A_ROW - Number(short) ? Select : Choices;
   return (
     <>
       <Choices

@@ -3,14 +3,18 @@ import { StyleSheet } from 'react-native';
 import { Chip } from '@/shared/components/Chip';
 import type { ChoicesProps } from '@/shared/components/Choices';
 import { Row } from '@/shared/components/Stack';
+import { useArrowKeys } from '@/shared/hooks/useArrowKeys';
 import { useLayout } from '@/shared/hooks/useLayout';
 import { space } from '@/shared/theme/tokens';
 import type { Method } from '../hooks/useTender';
 
 /** Each method is as wide as its words need, since equal quarters of a phone cannot hold the reason why one is unavailable. */
 export function MethodChoice({ label, options, value: chosen, onChange }: ChoicesProps<Method>): ReactNode {
+  const { short } = useLayout();
+  const available = options.flatMap(({ value, disabledReason }) => (disabledReason ? [] : value));
+  useArrowKeys('across', available, chosen ?? 'cash', onChange);
   return (
-    <Row role="radiogroup" aria-label={label} gap={useLayout().short ? 'xs' : 'sm'} align="stretch">
+    <Row role="radiogroup" aria-label={label} gap={short ? 'xs' : 'sm'} align="stretch">
       {options.map(({ value, ...face }) => (
         <Chip
           key={value}

@@ -2,7 +2,6 @@ import { sumOf } from '@pumpside/domain/sale/balance';
 import type { Sale } from '@pumpside/domain/sale/sale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useArrowKeys } from '@/features/forecourt/hooks/useArrowKeys';
 import { AmountEntry } from '@/shared/components/AmountEntry';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
@@ -33,12 +32,6 @@ export function TenderSheet({ sale, onClose }: { sale: Sale; onClose(): void }):
     form.choose(change);
   };
   const chooseMethod = (method: Method): void => choose({ method, typed: null });
-  useArrowKeys(
-    'across',
-    methods.flatMap(({ value, disabledReason }) => (disabledReason ? [] : value)),
-    form.method,
-    chooseMethod
-  );
 
   const take = (): unknown => run(form.take);
   const undo = async (): Promise<void> => {

@@ -3,7 +3,7 @@ import { barcodeKey, searchKey } from '@pumpside/domain/codes';
 import type { Core } from '@/shared/platform/Core';
 import { ProductRepository } from '../repositories/ProductRepository';
 
-const MAX_MATCHES = 100;
+const MAX_MATCHES = 60;
 const MAX_WORDS = 8;
 
 export interface Matches {

@@ -1,4 +1,4 @@
-import { useKeys } from '@/shared/hooks/useKeys';
+import { useKeys } from './useKeys';
 
 const KEYS = { across: ['ArrowLeft', 'ArrowRight'], down: ['ArrowUp', 'ArrowDown'] };
 
