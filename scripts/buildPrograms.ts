@@ -9,7 +9,11 @@ export async function buildPrograms(directory: string): Promise<void> {
   const common: BuildOptions = { absWorkingDir: ROOT, bundle: true, platform: 'node', target: 'node20', logLevel: 'warning' };
   await build({
     ...common,
-    entryPoints: { 'server/main': 'server/src/main.ts', 'bridge/main': 'bridge/src/main.ts' },
+    entryPoints: {
+      'server/main': 'server/src/main.ts',
+      'server/createAdmin': 'server/src/createAdmin.ts',
+      'bridge/main': 'bridge/src/main.ts',
+    },
     outdir: directory,
     external: ['@node-rs/argon2'],
   });
