@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/shared/hooks/useLayout';
@@ -10,7 +10,8 @@ import { Overlay } from './Overlay';
 import { Panel, type PanelProps } from './Panel';
 
 const HANDLE_HEIGHT = 16;
-const MOTION = { duration: 140 };
+/** A resize changes the room and then the content. While animating the first, the library misses the second and leaves the sheet low. */
+const MOTION = { duration: 0 };
 
 interface Props extends PanelProps {
   open?: boolean;
@@ -38,12 +39,6 @@ function OpenSheet({ width, ...panel }: Props): ReactNode {
   const [room, setRoom] = useState(height - top - clearance);
   // An owner may ignore a request to close, as in mid-payment. A sheet that was dragged away must then come back.
   const [dismissals, setDismissals] = useState(0);
-  // A resize changes the room and then the content. The library can follow the first and miss the second, which leaves the sheet low.
-  const sheet = useRef<BottomSheet>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => requestAnimationFrame(() => sheet.current?.snapToIndex(0)), MOTION.duration);
-    return () => clearTimeout(timer);
-  }, [room]);
   // The library ignores a move to position 0, so the tallest sheet stops one point short of it.
   const limit = { [panel.scroll === false ? 'height' : 'maxHeight']: room - HANDLE_HEIGHT - 1 };
 
@@ -53,7 +48,6 @@ function OpenSheet({ width, ...panel }: Props): ReactNode {
       style={[styles.room, { marginTop: clearance, maxWidth: width ?? (short ? size.form : 480) }]}
     >
       <BottomSheet
-        ref={sheet}
         key={dismissals}
         detached
         accessible={false}
