@@ -3,14 +3,15 @@ import axios, { type AxiosResponse, type InternalAxiosRequestConfig } from 'axio
 import { WebSocket } from 'ws';
 import { manualClock } from '../doubles/manualClock';
 import { sqliteDisk } from '../doubles/nodeSqlite';
+import { secretsIn } from '../doubles/secretsIn';
 
 /** What outlives a run of the till: its disk, secrets, clock and network. `platform()` is for the next run. */
-export function nodeDevice({ clock = manualClock(new Date().toISOString()), disk = sqliteDisk() } = {}) {
-  const secrets = new Map<string, string>();
+export function nodeDevice({ clock = manualClock(new Date().toISOString()), disk = sqliteDisk(), online = true } = {}) {
+  const secrets = secretsIn({});
   const watchers = new Set<(connected: boolean) => void>();
   const sendOverHttp = axios.getAdapter('http');
   const logAs = (level: string) => (message: string, detail?: unknown) => void device.logged.push({ level, message, detail });
-  let connected = true;
+  let connected = online;
 
   const device = {
     disk,
@@ -33,11 +34,7 @@ export function nodeDevice({ clock = manualClock(new Date().toISOString()), disk
       sqlite: disk.open(),
       clock,
       newId: () => randomUUID(),
-      secrets: {
-        get: async (key: string) => secrets.get(key) ?? null,
-        set: async (key: string, value: string) => void secrets.set(key, value),
-        remove: async (key: string) => void secrets.delete(key),
-      },
+      secrets,
       http: axios.create({
         async adapter(request) {
           if (!connected) throw new Error('The internet is down');
