@@ -1,50 +1,41 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { AccountDispenseScreen } from '@/features/accounts/screens/AccountDispenseScreen';
+import { TopUpScreen } from '@/features/accounts/screens/TopUpScreen';
+import { CouponScanScreen } from '@/features/loyalty/screens/CouponScanScreen';
+import { CustomerCardScreen } from '@/features/loyalty/screens/CustomerCardScreen';
+import { CustomerIdentifyScreen } from '@/features/loyalty/screens/CustomerIdentifyScreen';
+import { EnrollScreen } from '@/features/loyalty/screens/EnrollScreen';
+import { ReceiptScreen } from '@/features/receipts/screens/ReceiptScreen';
+import { CorrectionScreen } from '@/features/sales/screens/CorrectionScreen';
+import { ShiftReportScreen } from '@/features/shift-close/screens/ShiftReportScreen';
 import { CarryOnOffer } from '@/features/shifts/screens/CarryOnOffer';
 import { AccessGate } from '@/features/sign-in/screens/AccessGate';
+import { ApprovalPrompt } from '@/features/sign-in/screens/ApprovalPrompt';
 import { BindScreen } from '@/features/sign-in/screens/BindScreen';
 import { NewPasswordScreen } from '@/features/sign-in/screens/NewPasswordScreen';
 import { NewPinScreen } from '@/features/sign-in/screens/NewPinScreen';
 import { SignInScreen } from '@/features/sign-in/screens/SignInScreen';
 import type { Stage } from '@/features/sign-in/stage';
+import { AcceptInvitationScreen } from '@/features/staff/screens/AcceptInvitationScreen';
+import { ForgottenPasswordScreen } from '@/features/staff/screens/ForgottenPasswordScreen';
+import { SetupGuideScreen } from '@/features/station/screens/SetupGuideScreen';
+import type { Routes } from '@/shared/navigation/routes';
 import { navigationTheme } from '@/shared/theme/libraryThemes';
 import { useTheme } from '@/shared/theme/useTheme';
-import type { RouteScreens } from './Registry';
-import { registered } from './registries';
 import { inScreen, ScreenGuard } from './ScreenGuard';
 import { TabNavigator } from './TabNavigator';
 
-declare module '@/shared/navigation/routes' {
-  interface Routes {
-    SignIn: undefined;
-    NewPassword: undefined;
-    Bind: undefined;
-    NewPin: undefined;
-  }
-}
-
-const Stack = createNativeStackNavigator();
+const Stack = createNativeStackNavigator<Routes>();
 
 function SignIn(): ReactNode {
   return (
-    <SignInScreen links={registered('signInLinks').flat()}>
+    <SignInScreen>
       <CarryOnOffer />
     </SignInScreen>
   );
 }
-
-const working = [{ Tabs: TabNavigator }, ...registered('routes')];
-
-/** The first route of a stage is where it starts. */
-const ROUTES: Record<Stage, RouteScreens[]> = {
-  signIn: [{ SignIn }, ...registered('publicRoutes')],
-  newPassword: [{ NewPassword: NewPasswordScreen }],
-  bind: [{ Bind: BindScreen }],
-  newPin: [{ NewPin: NewPinScreen }],
-  office: working,
-  till: working,
-};
 
 const guarded = ({ children }: { children: ReactNode }): ReactElement => <ScreenGuard>{children}</ScreenGuard>;
 
@@ -54,25 +45,46 @@ const forManagers = ({ children }: { children: ReactNode }): ReactElement => (
   </AccessGate>
 );
 
-const screensOf = (groups: RouteScreens[], layout: typeof guarded): ReactNode =>
-  groups
-    .flatMap(group => Object.entries(group))
-    .map(([name, screen]) => <Stack.Screen key={name} name={name} component={screen as ComponentType} layout={layout} />);
+const working = (
+  <>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="Receipt" component={ReceiptScreen} />
+    <Stack.Screen name="Correction" component={CorrectionScreen} />
+    <Stack.Screen name="ShiftReport" component={ShiftReportScreen} />
+    <Stack.Screen name="CustomerIdentify" component={CustomerIdentifyScreen} />
+    <Stack.Screen name="CustomerCard" component={CustomerCardScreen} />
+    <Stack.Screen name="Enroll" component={EnrollScreen} />
+    <Stack.Screen name="CouponScan" component={CouponScanScreen} />
+    <Stack.Screen name="AccountDispense" component={AccountDispenseScreen} />
+    <Stack.Screen name="TopUp" component={TopUpScreen} />
+    <Stack.Screen name="SetupGuide" component={SetupGuideScreen} layout={forManagers} />
+  </>
+);
+
+/** The first screen of a stage is where it starts. */
+const SCREENS: Record<Stage, ReactElement> = {
+  signIn: (
+    <>
+      <Stack.Screen name="SignIn" component={SignIn} />
+      <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
+      <Stack.Screen name="ForgottenPassword" component={ForgottenPasswordScreen} />
+    </>
+  ),
+  newPassword: <Stack.Screen name="NewPassword" component={NewPasswordScreen} />,
+  bind: <Stack.Screen name="Bind" component={BindScreen} />,
+  newPin: <Stack.Screen name="NewPin" component={NewPinScreen} />,
+  office: working,
+  till: working,
+};
 
 export const RootNavigator = memo(function RootNavigator({ stage }: { stage: Stage }): ReactNode {
   const theme = useTheme();
   return (
     <NavigationContainer theme={useMemo(() => navigationTheme(theme), [theme])} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Group navigationKey={stage}>
-          {screensOf(ROUTES[stage], guarded)}
-          {ROUTES[stage] === working && screensOf(registered('managerRoutes'), forManagers)}
-        </Stack.Group>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded}>
+        <Stack.Group navigationKey={stage}>{SCREENS[stage]}</Stack.Group>
       </Stack.Navigator>
-      {stage === 'till' &&
-        registered('overlays')
-          .flat()
-          .map((Overlay, index) => <Overlay key={index} />)}
+      {stage === 'till' && <ApprovalPrompt />}
     </NavigationContainer>
   );
 });

@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { StopAllButton } from '@/features/forecourt/screens/StopAllButton';
 import { useIdleLock } from '@/features/settings/hooks/useIdleLock';
 import { useAwakeDuringShift } from '@/features/shifts/hooks/useAwakeDuringShift';
 import { PinScreen } from '@/features/shifts/screens/PinScreen';
@@ -12,11 +13,8 @@ import { LayerHost } from '@/shared/components/Layer';
 import { ToastHost } from '@/shared/components/ToastHost';
 import { TopBarContext, type TopBarShared } from '@/shared/components/TopBar';
 import { useServices } from '@/shared/hooks/useServices';
-import { registered } from './registries';
 import { RootNavigator } from './RootNavigator';
 import { ScreenGuard } from './ScreenGuard';
-
-const [StopAll] = registered('stopAll');
 
 function LockButton(): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +31,7 @@ function useTopBar({ withOperator }: { withOperator: boolean }): TopBarShared {
       station,
       whoAndWhere: [till, withOperator && operator].filter(Boolean).join(' · '),
       lock: till !== undefined && withOperator && <LockButton />,
-      stopAll: till !== undefined && StopAll && <StopAll />,
+      stopAll: till !== undefined && <StopAllButton />,
     }),
     [station, till, operator, withOperator]
   );

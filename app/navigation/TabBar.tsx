@@ -2,6 +2,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SalesTabBadge } from '@/features/sales/screens/SalesTabBadge';
+import { SyncTabBadge } from '@/features/sync/screens/SyncTabBadge';
 import { Icon, type IconName } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
@@ -9,7 +11,6 @@ import { useLayout } from '@/shared/hooks/useLayout';
 import type { TabParams } from '@/shared/navigation/routes';
 import { size, space } from '@/shared/theme/tokens';
 import { makeStyles } from '@/shared/theme/useTheme';
-import type { TabEntry } from './Registry';
 
 const ICONS: Record<keyof TabParams, IconName> = {
   Sell: 'gas-station',
@@ -19,12 +20,11 @@ const ICONS: Record<keyof TabParams, IconName> = {
 };
 
 interface Props extends BottomTabBarProps {
-  entries: Partial<Record<keyof TabParams, TabEntry>>;
   /** Between shifts the first tab opens one, and says so. */
   selling: boolean;
 }
 
-export function TabBar({ state, navigation, insets, entries, selling }: Props): ReactNode {
+export function TabBar({ state, navigation, insets, selling }: Props): ReactNode {
   const { t } = useTranslation(['common', 'shifts']);
   const { short } = useLayout();
   const styles = useStyles();
@@ -36,7 +36,6 @@ export function TabBar({ state, navigation, insets, entries, selling }: Props): 
           const selected = index === state.index;
           const tone = selected ? 'info' : 'neutral';
           const opensShift = name === 'Sell' && !selling;
-          const Badge = entries[name]?.badge;
           const label = opensShift ? t('shifts:tab') : t(`tab.${name}`);
           return (
             <Touchable
@@ -51,7 +50,8 @@ export function TabBar({ state, navigation, insets, entries, selling }: Props): 
               </Text>
               <View>
                 <Icon name={opensShift ? 'cash-register' : ICONS[name]} tone={tone} />
-                {Badge && <Badge />}
+                {name === 'Sales' && <SalesTabBadge />}
+                {name === 'Sync' && <SyncTabBadge />}
               </View>
             </Touchable>
           );

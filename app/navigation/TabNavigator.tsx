@@ -1,30 +1,28 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { StackActions, useIsFocused } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
+import { SalesScreen } from '@/features/sales/screens/SalesScreen';
+import { SellScreen } from '@/features/sell/screens/SellScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
+import { RefundClaim } from '@/features/shift-close/screens/RefundClaim';
 import { useShift } from '@/features/shifts/hooks/useShift';
 import { ShiftOpenScreen } from '@/features/shifts/screens/ShiftOpenScreen';
 import { useSession } from '@/features/sign-in/hooks/useSession';
+import { MailReceiptButton } from '@/features/staff/screens/MailReceiptButton';
+import { SyncScreen } from '@/features/sync/screens/SyncScreen';
 import { Inert } from '@/shared/components/Inert';
 import { useServices } from '@/shared/hooks/useServices';
 import type { ScreenProps, TabParams } from '@/shared/navigation/routes';
-import type { Registry } from './Registry';
-import { registered } from './registries';
 import { ScreenGuard } from './ScreenGuard';
+import { SETTINGS_SECTIONS } from './settingsSections';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
-const tabs: NonNullable<Registry['tabs']> = Object.assign({}, ...registered('tabs'));
-const sections = registered('settings').flat();
-const [guide] = registered('afterBinding');
 
-const Settings = (): ReactNode => <SettingsScreen sections={sections} />;
-
-function SellOrOpenShift(): ReactNode {
-  const Sell = tabs.Sell?.screen;
-  return useShift() ? Sell && <Sell /> : <ShiftOpenScreen />;
-}
+const SellOrOpenShift = (): ReactNode => (useShift() ? <SellScreen /> : <ShiftOpenScreen />);
+const Sales = (): ReactNode => <SalesScreen saleActions={[RefundClaim]} receiptActions={[MailReceiptButton]} />;
+const Settings = (): ReactNode => <SettingsScreen sections={SETTINGS_SECTIONS} />;
 
 /** A browser keeps the other tabs in the page behind this one, where the keyboard could still reach them. */
 function Scene({ children }: { children: ReactNode }): ReactNode {
@@ -44,7 +42,7 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactNode {
 
   useEffect(() => {
     if (!guideDue) return;
-    if (guide) navigation.dispatch(StackActions.push(guide));
+    navigation.push('SetupGuide');
     void session.noteGuideShown();
   }, [guideDue, navigation, session]);
 
@@ -52,11 +50,11 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactNode {
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <Scene>{children}</Scene>}
-      tabBar={bar => bound && <TabBar {...bar} entries={tabs} selling={selling} />}
+      tabBar={bar => bound && <TabBar {...bar} selling={selling} />}
     >
       {bound && <Tabs.Screen name="Sell" component={SellOrOpenShift} />}
-      {selling && tabs.Sales && <Tabs.Screen name="Sales" component={tabs.Sales.screen} />}
-      {bound && tabs.Sync && <Tabs.Screen name="Sync" component={tabs.Sync.screen} />}
+      {selling && <Tabs.Screen name="Sales" component={Sales} />}
+      {bound && <Tabs.Screen name="Sync" component={SyncScreen} />}
       <Tabs.Screen name="Settings" component={Settings} />
     </Tabs.Navigator>
   );

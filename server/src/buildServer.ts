@@ -3,8 +3,13 @@ import cors from '@fastify/cors';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
+import { attentionRoutes } from './attention/routes';
+import { auditRoutes } from './audit/routes';
 import { authRoutes } from './auth/routes';
 import { cardRoutes } from './cards/routes';
+import { catalogueRoutes } from './catalogue/routes';
+import { codeRoutes } from './codes/routes';
+import { customerRoutes } from './customers/routes';
 import { controllerKeyRoutes } from './forecourt/routes';
 import { holdRoutes } from './holds/routes';
 import { guardRoutes } from './http/access';
@@ -13,13 +18,19 @@ import { healthRoutes } from './http/health';
 import { describeApi } from './http/openApi';
 import type { Routes, ServerDeps } from './http/routes';
 import { CONTENT_SECURITY_POLICY, serveWebTill } from './http/webTill';
+import { importRoutes } from './imports/routes';
 import { LONGEST_SCAN, lookupRoutes } from './lookups/routes';
-import { managementRoutes } from './management/routes';
-import { officeRoutes } from './office/routes';
 import { outboxRoutes } from './outbox/routes';
+import { promotionRoutes } from './promotions/routes';
 import { pullRoutes } from './pull/routes';
+import { receiptRoutes } from './receipts/routes';
+import { reportRoutes } from './reports/routes';
 import { shiftRoutes } from './shifts/routes';
+import { staffRoutes } from './staff/routes';
+import { statementRoutes } from './statements/routes';
 import { bindingRoutes } from './stations/bindingRoutes';
+import { deviceRoutes } from './stations/deviceRoutes';
+import { stationSettingsRoutes } from './stations/settingsRoutes';
 import { sweepRegularly } from './sweep';
 import { limitRequests } from './throttle/rateLimit';
 
@@ -34,8 +45,19 @@ const FEATURES = [
   holdRoutes,
   shiftRoutes,
   cardRoutes,
-  managementRoutes,
-  officeRoutes,
+  catalogueRoutes,
+  customerRoutes,
+  importRoutes,
+  promotionRoutes,
+  statementRoutes,
+  attentionRoutes,
+  auditRoutes,
+  codeRoutes,
+  receiptRoutes,
+  reportRoutes,
+  staffRoutes,
+  deviceRoutes,
+  stationSettingsRoutes,
 ];
 
 const api: Routes = async (app, { db, settings }) => {

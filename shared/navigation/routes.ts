@@ -1,3 +1,4 @@
+import type { SetupStep } from '@pumpside/domain/api/station';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
@@ -9,14 +10,29 @@ export type TabParams = {
   Settings: { section?: string } | undefined;
 };
 
-/** The stack's routes and their params. The files in `app/navigation/registry` declare the rest, so that a slice can reach any by name. */
-export interface Routes {
+/** The stack's routes and their params. A slice reaches any screen by its name here. */
+export type Routes = {
+  SignIn: undefined;
+  AcceptInvitation: { serverUrl: string };
+  ForgottenPassword: { serverUrl: string };
+  NewPassword: undefined;
+  Bind: undefined;
+  NewPin: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-}
+  Receipt: { subjectId: string };
+  Correction: { saleId: string; kind: 'void' | 'return' };
+  ShiftReport: { shiftId: string };
+  CustomerIdentify: undefined;
+  CustomerCard: { customerId: string };
+  Enroll: undefined;
+  CouponScan: undefined;
+  AccountDispense: { pumpNo?: number; nozzleId?: string; accountId?: string } | undefined;
+  TopUp: { customerId: string; accountId: string };
+  SetupGuide: { step: SetupStep } | undefined;
+};
 
-export type StackParams = { [Name in keyof Routes]: Routes[Name] };
-export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<StackParams, Name>;
-export type AppNavigation = NativeStackNavigationProp<StackParams>;
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type AppNavigation = NativeStackNavigationProp<Routes>;
 
 export const useAppNavigation = (): AppNavigation => useNavigation<AppNavigation>();
 

@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/Button';
@@ -12,7 +11,6 @@ import { Column, Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { TextField } from '@/shared/forms/TextField';
 import { useZodForm } from '@/shared/forms/useZodForm';
-import { translate, type TextKey } from '@/shared/locales/i18n';
 import { useAppNavigation } from '@/shared/navigation/routes';
 import { LoginFields } from '../components/LoginFields';
 import { signInForm } from '../forms';
@@ -21,13 +19,12 @@ import { useServerUrl, useSignIn, useUnsentCount } from '../hooks/useSessionActi
 import { serverAddressSchema } from '../serverAddress';
 
 interface Props {
-  links: { label: TextKey; route: string }[];
   /** Other ways in, shown over the form. */
   children?: ReactNode;
 }
 
-export function SignInScreen({ links, children }: Props): ReactNode {
-  const { t } = useTranslation('sign-in');
+export function SignInScreen({ children }: Props): ReactNode {
+  const { t } = useTranslation(['sign-in', 'staff']);
   const navigation = useAppNavigation();
   const expired = useSession(session => session.expired);
   const unsent = useUnsentCount();
@@ -35,9 +32,9 @@ export function SignInScreen({ links, children }: Props): ReactNode {
   const form = useZodForm(signInForm, { serverUrl: useServerUrl(), employeeId: '', password: '' });
   const submit = form.handleSubmit(signIn.run);
 
-  const follow = async (route: string): Promise<void> => {
+  const follow = async (route: 'ForgottenPassword' | 'AcceptInvitation'): Promise<void> => {
     if (await form.trigger('serverUrl', { shouldFocus: true }))
-      navigation.dispatch(StackActions.push(route, { serverUrl: serverAddressSchema.parse(form.getValues('serverUrl')) }));
+      navigation.push(route, { serverUrl: serverAddressSchema.parse(form.getValues('serverUrl')) });
   };
 
   return (
@@ -69,9 +66,8 @@ export function SignInScreen({ links, children }: Props): ReactNode {
           <Button large label={t('submit')} busy={signIn.busy} onPress={submit} />
         </Card>
         <Row wrap gap="none" justify="center">
-          {links.map(({ label, route }) => (
-            <Button key={route} variant="text" label={translate(label)} onPress={() => follow(route)} />
-          ))}
+          <Button variant="text" label={t('staff:forgotten.link')} onPress={() => follow('ForgottenPassword')} />
+          <Button variant="text" label={t('staff:invitation.link')} onPress={() => follow('AcceptInvitation')} />
         </Row>
       </Page>
     </Screen>
