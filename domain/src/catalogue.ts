@@ -93,11 +93,16 @@ export const accountSchema = z.object({
   /** Litres that all stations dispensed on `usageDay`, a date in the account's time zone. On a later day none are used. */
   volumeUsed: centilitresSchema,
   usageDay: z.iso.date(),
-  /** The account pays for these products and no others. */
   allowedProductIds: z.array(idSchema),
+  /** Allows every product, also one that is added later. A whole shop would be too long a list. */
+  anyProduct: z.boolean(),
   vehiclePlates: z.array(plateSchema),
   blocked: z.boolean(),
   revision: revisionSchema,
   updatedAt: instantSchema,
 });
 export type Account = z.infer<typeof accountSchema>;
+
+export type AccountRange = Pick<Account, 'allowedProductIds' | 'anyProduct'>;
+export const paysFor = (account: AccountRange, productId: string | undefined): boolean =>
+  productId !== undefined && (account.anyProduct || account.allowedProductIds.includes(productId));

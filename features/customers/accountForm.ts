@@ -12,17 +12,20 @@ const platesIn = (text: string): string[] =>
     .map(plate => plate.trim().toUpperCase())
     .filter(Boolean);
 
-export const accountFormSchema = z.object({
-  type: accountTypeSchema,
-  creditLimit: typedCents,
-  dailyVolumeLimit: blankOr(typedLitres),
-  allowedProducts: z.array(productNameSchema).min(1).max(MAX_ALLOWED_PRODUCTS),
-  vehiclePlates: z
-    .string()
-    .transform(platesIn)
-    .refine(plates => platesSchema.safeParse(plates).success, 'customers:invalid.plates'),
-  blocked: z.boolean(),
-});
+export const accountFormSchema = z
+  .object({
+    type: accountTypeSchema,
+    creditLimit: typedCents,
+    dailyVolumeLimit: blankOr(typedLitres),
+    allowedProducts: z.array(productNameSchema).max(MAX_ALLOWED_PRODUCTS),
+    anyProduct: z.boolean(),
+    vehiclePlates: z
+      .string()
+      .transform(platesIn)
+      .refine(plates => platesSchema.safeParse(plates).success, 'customers:invalid.plates'),
+    blocked: z.boolean(),
+  })
+  .refine(form => form.anyProduct || form.allowedProducts.length > 0, { path: ['allowedProducts'], error: 'common:invalid.choose' });
 export type AccountForm = z.input<typeof accountFormSchema>;
 
 /** A new account may buy every fuel, and has no credit. */
@@ -32,11 +35,12 @@ export function accountFormOf(account: ManagedAccount | null, grades: ProductNam
     creditLimit = 0,
     dailyVolumeLimit = null,
     allowedProducts = grades,
+    anyProduct = false,
     vehiclePlates = [],
     blocked = false,
   } = account ?? {};
   return {
-    ...{ type, allowedProducts, blocked },
+    ...{ type, allowedProducts, anyProduct, blocked },
     creditLimit: format.typed(creditLimit, 2),
     dailyVolumeLimit: dailyVolumeLimit === null ? '' : format.typed(dailyVolumeLimit, 2),
     vehiclePlates: vehiclePlates.join(', '),

@@ -88,6 +88,7 @@ CREATE TABLE "account" (
 	"daily_volume_limit" bigint,
 	"time_zone" text NOT NULL,
 	"allowed_product_ids" text[] DEFAULT '{}' NOT NULL,
+	"any_product" boolean DEFAULT false NOT NULL,
 	"vehicle_plates" text[] DEFAULT '{}' NOT NULL,
 	"blocked" boolean DEFAULT false NOT NULL,
 	"revision" integer DEFAULT 0 NOT NULL,

@@ -15,8 +15,9 @@ export const platesSchema = z.array(plateSchema).max(1000);
 export const postedAmountSchema = amountSchema.min(1).max(1e11);
 
 const accountTermsSchema = accountSchema
-  .pick({ creditLimit: true, dailyVolumeLimit: true, blocked: true })
-  .extend({ allowedProductIds: z.array(idSchema).min(1).max(MAX_ALLOWED_PRODUCTS), vehiclePlates: platesSchema });
+  .pick({ creditLimit: true, dailyVolumeLimit: true, anyProduct: true, blocked: true })
+  .extend({ allowedProductIds: z.array(idSchema).max(MAX_ALLOWED_PRODUCTS), vehiclePlates: platesSchema })
+  .refine(terms => terms.anyProduct || terms.allowedProductIds.length > 0, 'Allow a product');
 export type AccountTerms = z.infer<typeof accountTermsSchema>;
 
 export const managedAccountSchema = accountSchema
@@ -37,7 +38,7 @@ export const openAccount = endpoint({
   path: '/accounts',
   access: 'admin',
   summary: "Open an account, in this station's time zone",
-  body: accountTermsSchema.extend({ id: uuidSchema, customerId: idSchema, type: accountTypeSchema }),
+  body: accountTermsSchema.safeExtend({ id: uuidSchema, customerId: idSchema, type: accountTypeSchema }),
   reply: managedAccountSchema,
 });
 
@@ -46,7 +47,7 @@ export const updateAccount = endpoint({
   path: '/accounts/:id',
   access: 'admin',
   summary: "Change an account's limits, products and plates, or block it",
-  body: accountTermsSchema.extend({ version: versionSchema }),
+  body: accountTermsSchema.safeExtend({ version: versionSchema }),
   reply: managedAccountSchema,
 });
 

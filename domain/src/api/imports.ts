@@ -50,7 +50,7 @@ const problemSchema = z.object({
       'fractionOrPercent',
     ] as const),
     ...(['exponent', 'lostZero', 'unknownTier', 'notYesOrNo', 'extraCells', 'openQuote', 'totalRow', 'repeated'] as const),
-    ...(['severalMatch', 'fuelGrade', 'phoneTaken', 'cardTaken'] as const),
+    ...(['severalMatch', 'fuelGrade', 'phoneTaken', 'cardTaken', 'formulaError'] as const),
   ]),
   field: fieldSchema.optional(),
   value: z.string().optional(),

@@ -1,4 +1,4 @@
-import type { Account } from '../catalogue';
+import { paysFor, type Account } from '../catalogue';
 import { centilitres, cents, scaleDown, scaleHalfUp, sumCents, type Centilitres, type Cents } from '../money';
 import { lineNet } from '../pricing/lines';
 import { outstanding } from './balance';
@@ -37,7 +37,7 @@ export function volumePaidBy(sale: Sale, amount: number): Centilitres {
 export function accountShare(sale: Sale, account: Account, allowance: Allowance): AccountShare {
   if (account.blocked) return { payable: cents(0), limit: 'accountBlocked' };
   if (sale.accountUse) return { payable: cents(0), limit: 'accountInUse' };
-  const allowed = sale.lines.filter(line => account.allowedProductIds.includes(line.productId));
+  const allowed = sale.lines.filter(line => paysFor(account, line.productId));
   const volume = fuelLineOf({ lines: allowed })?.quantity ?? 0;
   const bounds: [AccountShare['limit'], number][] = [
     [null, outstanding(sale)],
@@ -56,7 +56,7 @@ export function accountShare(sale: Sale, account: Account, allowance: Allowance)
 export function accountUseFor(sale: Sale, account: Account, { plate, odometer }: Vehicle, amount: Cents, day: string): AccountUse {
   if (account.customerId !== sale.customerId) refuse('accountNotTheirs');
   if (account.vehiclePlates.length > 0 && !account.vehiclePlates.includes(plate ?? '')) refuse('plateNeeded');
-  const paysFuel = account.allowedProductIds.includes(fuelLineOf(sale)?.productId ?? '');
+  const paysFuel = paysFor(account, fuelLineOf(sale)?.productId);
   return {
     accountId: account.id,
     method: account.type === 'client' ? 'clientAccount' : 'commercialAccount',

@@ -1,4 +1,4 @@
-import type { Account, Product } from '@pumpside/domain/catalogue';
+import { paysFor, type Account, type Product } from '@pumpside/domain/catalogue';
 import type { PumpTile } from '@pumpside/domain/forecourt/tile';
 import type { Sale } from '@pumpside/domain/sale/sale';
 import { useWatch, type Control } from 'react-hook-form';
@@ -38,7 +38,7 @@ const theOnly = <Item>(items: readonly Item[]): Item | null => (items.length ===
 export function useDispense(account: Account, from: { pumpNo?: number; nozzleId?: string }, onAuthorized: (sale: Sale) => void): Dispense {
   const { dispense, guard, pumpBoard, stationCache } = useServices();
   const station = useStore(stationCache.store);
-  const allowed = station.fuels.filter(({ id, active }) => active && account.allowedProductIds.includes(id));
+  const allowed = station.fuels.filter(({ id, active }) => active && paysFor(account, id));
   const nozzles = station.nozzles.filter(({ productId }) => allowed.some(({ id }) => id === productId));
   const grades = [...new Set(nozzles.flatMap(({ productId }) => allowed.filter(({ id }) => id === productId)))];
 

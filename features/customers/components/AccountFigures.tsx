@@ -26,7 +26,10 @@ export function AccountFigures({ account }: { account: ManagedAccount }): ReactN
         label={t('account.field.dailyVolumeLimit')}
         value={limit === null ? t('account.noLimit') : t('account.usedToday', { limit, used })}
       />
-      <KeyValue label={t('account.field.allowedProducts')} value={productsText(account.allowedProducts)} />
+      <KeyValue
+        label={t('account.field.allowedProducts')}
+        value={account.anyProduct ? t('account.everything') : productsText(account.allowedProducts)}
+      />
       <KeyValue label={t('account.field.vehiclePlates')} value={shortList(account.vehiclePlates) || t('account.anyVehicle')} />
     </>
   );

@@ -56,12 +56,15 @@ export function AccountDialog({ customerId, account, grades, onClose }: Props): 
         <DecimalField {...field('creditLimit')} grow />
         <DecimalField {...field('dailyVolumeLimit')} grow placeholder={t('account.noLimit')} />
       </Row>
-      <AllowedProducts
-        grades={grades}
-        value={editor.form.watch('allowedProducts')}
-        onChange={products.field.onChange}
-        error={products.error}
-      />
+      <SwitchField {...field('anyProduct')} hint={t('account.anyProductHint')} />
+      {!editor.form.watch('anyProduct') && (
+        <AllowedProducts
+          grades={grades}
+          value={editor.form.watch('allowedProducts')}
+          onChange={products.field.onChange}
+          error={products.error}
+        />
+      )}
       <TextField {...field('vehiclePlates')} hint={t('account.platesHint')} multiline autoCapitalize="characters" />
       {account && <SwitchField {...field('blocked')} hint={t('account.blockedHint')} />}
     </EditorDialog>

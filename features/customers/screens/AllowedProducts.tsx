@@ -75,7 +75,7 @@ function GoodsSheet({ goods, allow, onClose }: SheetProps): ReactNode {
           <>
             <Actions
               buttons={[
-                { label: t(list.search ? 'goods.allMatching' : 'goods.all'), busy: allowAll.busy, onPress: allowAll.run },
+                list.search !== '' && { label: t('goods.allMatching'), busy: allowAll.busy, onPress: allowAll.run },
                 { label: t('goods.none'), onPress: () => allow(goods, false) },
               ]}
             />

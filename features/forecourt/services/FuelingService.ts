@@ -1,4 +1,4 @@
-import { placeOf, type Account } from '@pumpside/domain/catalogue';
+import { paysFor, placeOf, type Account } from '@pumpside/domain/catalogue';
 import { dayIn } from '@pumpside/domain/days';
 import { reduceNozzle, startRun } from '@pumpside/domain/forecourt/nozzle';
 import { centilitres, type Centilitres } from '@pumpside/domain/money';
@@ -74,7 +74,7 @@ export class FuelingService {
     vehicle: Vehicle;
   }): Promise<Sale> {
     const sale = this.quoteDispense(nozzleId, volume);
-    if (!account.allowedProductIds.includes(fuelLineOf(sale)?.productId ?? '')) refuse('productNotAllowed');
+    if (!paysFor(account, fuelLineOf(sale)?.productId)) refuse('productNotAllowed');
     const accountUse = accountUseFor(sale, account, vehicle, sale.total, dayIn(account.timeZone, this.deps.clock.now()));
     return this.startUnpaid(this.deps.saleBook.find(sale.id), { ...sale, accountUse }, nozzleId);
   }

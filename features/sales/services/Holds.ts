@@ -1,4 +1,5 @@
 import { holdReplySchema, type HoldRequest } from '@pumpside/domain/api/loyalty';
+import { paysFor } from '@pumpside/domain/catalogue';
 import { claimsOf, isCommitted } from '@pumpside/domain/sale/claims';
 import { isSettled, type Sale } from '@pumpside/domain/sale/sale';
 import { Mutex } from 'async-mutex';
@@ -72,7 +73,7 @@ export class Holds {
     if (!claims) return false;
     const claimed = claims.account;
     const account = claimed && (await db.read(reader => balances.account(reader, claimed.id)));
-    const productIds = sale.lines.map(line => line.productId).filter(id => account?.allowedProductIds.includes(id));
+    const productIds = sale.lines.map(line => line.productId).filter(id => account && paysFor(account, id));
     const body: HoldRequest = { ...claims, account: claimed && { ...claimed, productIds } };
     try {
       await api.request({ method: 'PUT', path: `/holds/${sale.id}`, body, reply: holdReplySchema, timeoutMs: api.counterTimeoutMs });

@@ -11,6 +11,7 @@ async function setUp() {
     dailyVolumeLimit: 20_000,
     blocked: false,
     allowedProductIds: [station.fuel.id],
+    anyProduct: false,
     vehiclePlates: ['VAN-1'],
   };
   const wanted = { id: randomUUID(), customerId: (await addCustomer(server)).id, type: 'commercial', ...terms };

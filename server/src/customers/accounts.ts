@@ -39,10 +39,10 @@ function withoutRepeats(terms: AccountTerms): AccountTerms {
 
 /** Terms as the audit log tells them. */
 function told(
-  { creditLimit, dailyVolumeLimit, vehiclePlates, blocked }: Omit<AccountTerms, 'allowedProductIds'>,
+  { creditLimit, dailyVolumeLimit, anyProduct, vehiclePlates, blocked }: Omit<AccountTerms, 'allowedProductIds'>,
   products: ProductName[]
 ): Record<string, unknown> {
-  return { creditLimit, dailyVolumeLimit, vehiclePlates, blocked, allowedProducts: products.map(({ name }) => name) };
+  return { creditLimit, dailyVolumeLimit, vehiclePlates, blocked, anyProduct, allowedProducts: products.map(({ name }) => name) };
 }
 
 export async function addAccount(

@@ -51,13 +51,7 @@ export async function readCustomer(db: Queryable, customerId: string): Promise<M
       .where(eq(id, customerId))
   );
   const accounts = await db
-    .select({
-      id: account.id,
-      type: account.type,
-      balance: account.balance,
-      blocked: account.blocked,
-      vehiclePlates: account.vehiclePlates,
-    })
+    .select({ id: account.id })
     .from(account)
     .where(eq(account.customerId, customerId))
     .orderBy(account.createdAt, account.id);

@@ -75,6 +75,7 @@ export const account = pgTable(
     dailyVolumeLimit: volume(),
     timeZone: text().notNull(),
     allowedProductIds: text().array().notNull().default([]),
+    anyProduct: boolean().notNull().default(false),
     vehiclePlates: text().array().notNull().default([]),
     blocked: boolean().notNull().default(false),
     revision: integer().notNull().default(0),

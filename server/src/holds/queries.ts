@@ -1,3 +1,4 @@
+import type { AccountRange } from '@pumpside/domain/catalogue';
 import { statement } from '../database/statement';
 import { volumeUsedOn } from '../pull/fields';
 import type { hold } from './schema';
@@ -26,7 +27,7 @@ export interface Room {
   /** The sale's present hold, if it has not run out. */
   held: Pick<typeof hold.$inferSelect, 'stationId' | 'customerId' | 'points' | 'accountId' | 'amount' | 'volume' | 'day'> | null;
   customer: { blocked: boolean; points: number } | null;
-  account: { blocked: boolean; ownerBlocked: boolean; productIds: string[]; amount: number; volume: number | null } | null;
+  account: (AccountRange & { blocked: boolean; ownerBlocked: boolean; amount: number; volume: number | null }) | null;
   couponsTaken: string[];
 }
 
@@ -41,7 +42,8 @@ export const readRoom = statement<{ given: object }, Room>(
         'points', points_balance - (select coalesce(sum(points), 0) from ${liveHolds('"saleId"')} and hold.customer_id = customer.id))
       from customer where id = "customerId") as customer,
      (select json_build_object('blocked', blocked, 'ownerBlocked', (select blocked from customer where id = account.customer_id),
-        'productIds', allowed_product_ids, 'amount', ${fundsLeft('"saleId"')}, 'volume', ${volumeLeft('"saleId"', 'given.day')})
+        'allowedProductIds', allowed_product_ids, 'anyProduct', any_product,
+        'amount', ${fundsLeft('"saleId"')}, 'volume', ${volumeLeft('"saleId"', 'given.day')})
       from account where id = "accountId") as account,
      ${COUPONS_TAKEN} as "couponsTaken"
    from json_to_record($given) as given ("saleId" uuid, "customerId" text, "accountId" text, day date, "couponCodes" text[])`

@@ -1,4 +1,5 @@
 import type { HoldRefusal, HoldRequest } from '@pumpside/domain/api/loyalty';
+import { paysFor } from '@pumpside/domain/catalogue';
 import { HttpError, notFound } from '../http/errors';
 import type { Room } from './queries';
 
@@ -22,8 +23,7 @@ function checkAccount(wanted: NonNullable<HoldRequest['account']>, { account, he
   if (!account) throw notFound();
   if (account.ownerBlocked) throw customerBlocked();
   if (account.blocked) throw refusal('accountBlocked', 'This account is blocked.');
-  if (wanted.productIds.some(id => !account.productIds.includes(id)))
-    throw refusal('productNotAllowed', 'The account does not pay for that product.');
+  if (wanted.productIds.some(id => !paysFor(account, id))) throw refusal('productNotAllowed', 'The account does not pay for that product.');
 
   const own = held?.accountId === wanted.id && held;
   const amount = availableOf(account.amount, own && own.amount);

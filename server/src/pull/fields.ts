@@ -66,6 +66,7 @@ export const accountFields = {
   volumeUsed: sql<Centilitres>`${sql.raw(volumeUsedOn(ACCOUNT_TODAY))}`,
   usageDay: sql<string>`${sql.raw(ACCOUNT_TODAY)}`,
   allowedProductIds: account.allowedProductIds,
+  anyProduct: account.anyProduct,
   vehiclePlates: account.vehiclePlates,
   blocked: account.blocked,
   revision: account.revision,

@@ -8,7 +8,10 @@ export interface SaleFacts {
   saleVoided: boolean;
   customer: Pick<Customer, 'blocked' | 'pointsBalance'> | null;
   /** `volumeUsed` is that of the sale's day. */
-  account: Pick<Account, 'blocked' | 'balance' | 'creditLimit' | 'dailyVolumeLimit' | 'volumeUsed' | 'allowedProductIds'> | null;
+  account: Pick<
+    Account,
+    'blocked' | 'balance' | 'creditLimit' | 'dailyVolumeLimit' | 'volumeUsed' | 'allowedProductIds' | 'anyProduct'
+  > | null;
   /** The sale's single-use coupons that another sale has used or holds. */
   couponsTaken: string[];
   unknownTerms: string[];
@@ -68,7 +71,7 @@ export const SALE_FACTS = `
   exists (select from sale_void where sale_id = "saleId" and station_id = "stationId") as "saleVoided",
   (select json_build_object('blocked', blocked, 'pointsBalance', points_balance) from customer where id = "customerId") as customer,
   (select json_build_object('blocked', blocked, 'balance', balance, 'creditLimit', credit_limit, 'dailyVolumeLimit', daily_volume_limit,
-     'volumeUsed', ${volumeUsedOn('given.day')}, 'allowedProductIds', allowed_product_ids)
+     'volumeUsed', ${volumeUsedOn('given.day')}, 'allowedProductIds', allowed_product_ids, 'anyProduct', any_product)
    from account where id = "accountId") as account,
   ${COUPONS_TAKEN} as "couponsTaken",
   to_json(array(select json_build_object('id', id, 'voided', voided) from sale where delivery_id = "deliveryId")) as "deliverySales",

@@ -1,3 +1,4 @@
+import { paysFor } from '@pumpside/domain/catalogue';
 import { lineNet, pumpDisagrees } from '@pumpside/domain/pricing/lines';
 import { sumCents } from '@pumpside/domain/money';
 import { fuelLineOf, type Sale } from '@pumpside/domain/sale/sale';
@@ -30,7 +31,7 @@ function* aboutAccount(sale: Sale, { account }: SaleFacts): Iterable<Finding> {
   const excess = account.volumeUsed + spent.volume - (account.dailyVolumeLimit ?? Infinity);
   if (spent.volume > 0 && excess > 0) yield { kind: 'dailyLimitExceeded', details: { over: excess } };
 
-  const allowed = sale.lines.filter(({ productId }) => account.allowedProductIds.includes(productId));
+  const allowed = sale.lines.filter(({ productId }) => paysFor(account, productId));
   if (-spent.amount > sumCents(allowed.map(lineNet))) yield { kind: 'productNotAllowed', details: {} };
 }
 
