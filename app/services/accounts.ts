@@ -1,4 +1,3 @@
-import { topUpTable } from '@/features/accounts/repositories/TopUpRepository';
 import { DispenseService } from '@/features/accounts/services/DispenseService';
 import { TopUpService } from '@/features/accounts/services/TopUpService';
 import type { WithSelling } from './selling';
@@ -8,8 +7,6 @@ export interface WithAccounts extends WithSelling {
   topUps: TopUpService;
 }
 
-export const tables = [topUpTable];
-
-export function wire(deps: WithSelling): WithAccounts {
+export function wireAccounts(deps: WithSelling): WithAccounts {
   return { ...deps, dispense: new DispenseService(deps), topUps: new TopUpService(deps) };
 }

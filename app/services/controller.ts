@@ -16,10 +16,8 @@ export interface WithController extends WithSession {
   networkPrinters: NetworkPrinters;
 }
 
-export const tables: string[] = [];
-
 /** An entry point may hand in another way to reach the pumps. */
-export function wire(base: WithSession & { controller?: FuelController }): WithController {
+export function wireController(base: WithSession & { controller?: FuelController }): WithController {
   const stationKey = new StationKeyService(base);
   const deps = { ...base, stationKey, bridgeLink: new BridgeLink({ ...base, stationKey }) };
   const controller = base.controller ?? new BridgeController(deps);

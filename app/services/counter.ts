@@ -1,7 +1,5 @@
-import { correctionTable } from '@/features/sales/repositories/CorrectionRepository';
 import { CorrectionService } from '@/features/sales/services/CorrectionService';
 import { SaleHistory } from '@/features/sales/services/SaleHistory';
-import { cashMovementTable } from '@/features/shift-close/repositories/CashMovementRepository';
 import { CashMovementService } from '@/features/shift-close/services/CashMovementService';
 import { CloseBlockers } from '@/features/shift-close/services/CloseBlockers';
 import { MeterWatch } from '@/features/shift-close/services/MeterWatch';
@@ -17,9 +15,7 @@ export interface WithCounter extends WithAccounts {
   shiftReports: ShiftReports;
 }
 
-export const tables = [correctionTable, cashMovementTable];
-
-export function wire(base: WithAccounts): WithCounter {
+export function wireCounter(base: WithAccounts): WithCounter {
   base.saleBook.follow((tx, sale, before) => base.receipts.followSale(tx, sale, before));
   const corrections = new CorrectionService(base);
   const deps = { ...base, corrections, meterWatch: new MeterWatch(base), closeBlockers: new CloseBlockers({ ...base, corrections }) };

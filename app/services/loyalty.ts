@@ -7,9 +7,7 @@ export interface WithLoyalty extends WithReceipts {
   cards: CardService;
 }
 
-export const tables: string[] = [];
-
-export function wire(deps: WithReceipts): WithLoyalty {
+export function wireLoyalty(deps: WithReceipts): WithLoyalty {
   const lookups = new LookupService(deps);
   return { ...deps, lookups, cards: new CardService({ ...deps, lookups }) };
 }

@@ -7,8 +7,6 @@ export interface WithProducts extends WithController {
   quickKeys: QuickKeyService;
 }
 
-export const tables: string[] = [];
-
-export function wire(deps: WithController): WithProducts {
+export function wireProducts(deps: WithController): WithProducts {
   return { ...deps, productFinder: new ProductFinder(deps), quickKeys: new QuickKeyService(deps) };
 }

@@ -1,4 +1,3 @@
-import { receiptTable } from '@/features/receipts/repositories/ReceiptRepository';
 import { PrintService } from '@/features/receipts/services/PrintService';
 import { ReceiptBook } from '@/features/receipts/services/ReceiptBook';
 import { ReceiptNumbers } from '@/features/receipts/services/ReceiptNumbers';
@@ -10,9 +9,7 @@ export interface WithReceipts extends WithProducts {
   receipts: ReceiptBook;
 }
 
-export const tables = [receiptTable];
-
-export function wire(deps: WithProducts): WithReceipts {
+export function wireReceipts(deps: WithProducts): WithReceipts {
   const printing = new PrintService(deps);
   return { ...deps, receiptNumbers: new ReceiptNumbers(deps), printing, receipts: new ReceiptBook({ ...deps, printing }) };
 }

@@ -1,5 +1,4 @@
 import { CartService } from '@/features/cart/services/CartService';
-import { forecourtTables } from '@/features/forecourt/repositories/ForecourtRepository';
 import { BridgeReconciler } from '@/features/forecourt/services/BridgeReconciler';
 import { FillRecorder } from '@/features/forecourt/services/FillRecorder';
 import { FuelingService } from '@/features/forecourt/services/FuelingService';
@@ -10,8 +9,6 @@ import { ReviewList } from '@/features/forecourt/services/ReviewList';
 import { StalledFills } from '@/features/forecourt/services/StalledFills';
 import { UnpaidFills } from '@/features/forecourt/services/UnpaidFills';
 import { PaymentService } from '@/features/payment/services/PaymentService';
-import { holdTable } from '@/features/sales/repositories/HoldRepository';
-import { saleTable } from '@/features/sales/repositories/SaleRepository';
 import { Holds } from '@/features/sales/services/Holds';
 import { SaleBook } from '@/features/sales/services/SaleBook';
 import { SaleTerms } from '@/features/sales/services/SaleTerms';
@@ -42,8 +39,6 @@ export interface WithSelling extends WithPumps {
   payment: PaymentService;
 }
 
-export const tables = [saleTable, holdTable, forecourtTables];
-
 function wireCart(deps: WithLoyalty): WithCart {
   const base = { ...deps, saleBook: new SaleBook(deps), terms: new SaleTerms(deps) };
   const holds = new Holds(base);
@@ -57,7 +52,7 @@ function wirePumps(deps: WithCart): WithPumps {
   return { ...base, recorder: new FillRecorder(base), pumpBoard, fueling: new FuelingService({ ...base, pumpBoard }) };
 }
 
-export function wire(deps: WithLoyalty): WithSelling {
+export function wireSelling(deps: WithLoyalty): WithSelling {
   const base = wirePumps(wireCart(deps));
   const pumpListener = new PumpListener(base);
   return {

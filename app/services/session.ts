@@ -1,5 +1,4 @@
 import { PreferenceService } from '@/features/settings/services/PreferenceService';
-import { shiftTable } from '@/features/shifts/repositories/ShiftRepository';
 import { OfflineShiftService } from '@/features/shifts/services/OfflineShiftService';
 import { ShiftService } from '@/features/shifts/services/ShiftService';
 import { CredentialService } from '@/features/sign-in/services/CredentialService';
@@ -18,9 +17,7 @@ export interface WithSession extends WithSync {
   preferences: PreferenceService;
 }
 
-export const tables = [shiftTable];
-
-export function wire(base: WithSync): WithSession {
+export function wireSession(base: WithSync): WithSession {
   const signIn = { ...base, session: new SessionService(base), pinGuard: new PinGuard(base) };
   const deps = { ...signIn, operators: new OperatorService(signIn) };
   const shifts = new ShiftService(deps);

@@ -4,7 +4,6 @@ import { Outbox } from '@/features/sync/services/Outbox';
 import { OutboxPusher } from '@/features/sync/services/OutboxPusher';
 import { StationCache } from '@/features/sync/services/StationCache';
 import { SyncService } from '@/features/sync/services/SyncService';
-import { syncTables } from '@/features/sync/repositories/tables';
 import type { Core } from '@/shared/platform/Core';
 
 export interface WithSync extends Core {
@@ -14,9 +13,7 @@ export interface WithSync extends Core {
   sync: SyncService;
 }
 
-export const tables = [syncTables];
-
-export function wire(core: Core): WithSync {
+export function wireSync(core: Core): WithSync {
   const outbox = new Outbox(core);
   const stationCache = new StationCache({ ...core, outbox });
   const deps = { ...core, outbox, stationCache };
