@@ -37,7 +37,11 @@ const shipped = [
   ban('^(\\.\\./){3}', 'Import by alias.'),
 ];
 const till = [...shipped, ban('^(@pumpside/(server|bridge)|@/(server|bridge|domain)/|node:)', 'The till shares only @pumpside/domain.')];
-const noReact = ban('^(react|react-native|react-i18next|zustand)$|^(expo|@react-navigation/)', 'This layer also runs under Node.');
+const noReact = ban(
+  '^(react|react-dom|react-native|react-i18next|zustand)$|^(expo|@react-navigation/)',
+  'This layer also runs under Node.',
+  true
+);
 const noRepositories = ban('/repositories/', 'Only services call repositories.', true);
 const noServices = ban('/services/|/useServices$', 'Reach services through a hook.', true);
 const LAYERS = {
@@ -47,6 +51,9 @@ const LAYERS = {
   services: [noReact, ban('/(screens|components|hooks)/', 'Calls go down only.')],
   repositories: [noReact, ban('/(screens|components|hooks|services)/', 'Calls go down only.')],
 };
+
+/** A file in no layer is open to all of them, so it may use none. */
+const plain = [noReact, ban('/(screens|components|hooks|services|repositories)/', 'This file belongs in a layer.', true)];
 
 const restrict = (files, patterns) => ({
   files: [files],
@@ -61,7 +68,7 @@ const sliceRules = SLICES.flatMap((slice, index) => {
     ban('^@/app/|^(\\.\\./){2}', 'A slice knows nothing of app/, and imports other folders by alias.'),
   ];
   return [
-    restrict(`features/${slice}/**`, patterns),
+    restrict(`features/${slice}/**`, [...patterns, ...plain]),
     ...Object.entries(LAYERS).map(([layer, bans]) => restrict(`features/${slice}/${layer}/**`, [...patterns, ...bans])),
   ];
 });

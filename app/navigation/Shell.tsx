@@ -13,6 +13,7 @@ import { LayerHost } from '@/shared/components/Layer';
 import { ToastHost } from '@/shared/components/ToastHost';
 import { TopBarContext, type TopBarShared } from '@/shared/components/TopBar';
 import { useServices } from '@/shared/hooks/useServices';
+import { dotted } from '@/shared/locales/phrases';
 import { RootNavigator } from './RootNavigator';
 import { ScreenGuard } from './ScreenGuard';
 
@@ -29,7 +30,7 @@ function useTopBar({ withOperator }: { withOperator: boolean }): TopBarShared {
   return useMemo(
     () => ({
       station,
-      whoAndWhere: [till, withOperator && operator].filter(Boolean).join(' · '),
+      whoAndWhere: dotted(till, withOperator && operator),
       lock: till !== undefined && withOperator && <LockButton />,
       stopAll: till !== undefined && <StopAllButton />,
     }),

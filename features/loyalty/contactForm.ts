@@ -1,4 +1,5 @@
-import { contactSchema, emailSchema, phoneSchema } from '@pumpside/domain/loyalty/contact';
+import { emailSchema } from '@pumpside/domain/fields';
+import { contactSchema, phoneSchema } from '@pumpside/domain/loyalty/contact';
 import type { z } from 'zod';
 import { blankOr } from '@/shared/forms/typed';
 

@@ -1,6 +1,7 @@
 import type { Offer } from '@pumpside/domain/api/coupons';
 import type { ManagedRule } from '@pumpside/domain/api/rules';
 import { i18n } from '@/shared/locales/i18n';
+import { dotted } from '@/shared/locales/phrases';
 
 const t = i18n.getFixedT(null, ['promotions', 'loyalty']);
 
@@ -9,7 +10,7 @@ export const tierText = (tier: ManagedRule['tier']): string => (tier ? t(`loyalt
 export const ruleTitle = ({ kind, value }: ManagedRule): string => t(`off.${kind}`, { value });
 
 export const ruleScope = ({ kind, product, tier, priority }: ManagedRule): string =>
-  [product?.name ?? t(`rule.any.${kind}`), tierText(tier), t('rule.priority', { priority })].join(' · ');
+  dotted(product?.name ?? t(`rule.any.${kind}`), tierText(tier), t('rule.priority', { priority }));
 
 export function offerTitle({ terms: { kind, value }, product }: Offer): string {
   if (kind === 'productFree') return t(`free.${product?.kind ?? 'goods'}`, { value, product: product?.name });

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Tone } from '@/shared/theme/tokens';
+import { errorText } from '../locales/errorText';
 
 export const toastStore = createStore<{ toast: { message: string; tone: Tone } | null }>(() => ({ toast: null }));
 
@@ -7,3 +8,5 @@ export const toastStore = createStore<{ toast: { message: string; tone: Tone } |
 export function showToast(message: string, tone: Tone = 'success'): void {
   toastStore.setState({ toast: { message, tone } });
 }
+
+export const showError = (error: unknown): void => showToast(errorText(error), 'danger');

@@ -22,7 +22,7 @@ interface Fixtures {
   server: Station['server'];
   forecourt: Station['forecourt'];
   pumps: Station['forecourt']['pumps'];
-  /** The helpers on `page`, which has not been opened yet. */
+  /** The till on `page`, which has not been opened yet. */
   freshTill: BrowserTill;
   /** The same till, bound, with the cashier's shift open on a float of 100.00, on the Sell tab. */
   till: BrowserTill;

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { accountSchema, accountTypeSchema } from '../catalogue';
-import { idSchema, nameSchema, noteSchema, plateSchema, uuidSchema } from '../fields';
+import { emailSchema, idSchema, nameSchema, noteSchema, plateSchema, reasonSchema, uuidSchema } from '../fields';
 import { amountSchema, centsSchema } from '../money';
 import { periodSchema } from '../period';
 import { doneSchema } from './auth';
-import { directionSchema, entrySourceSchema, reasonSchema } from './customers';
+import { directionSchema, entrySourceSchema } from './customers';
 import { csvFileSchema, endpoint, pageOf, pageQuerySchema, versionSchema } from './endpoint';
-import { emailSchema, languageSchema } from './mail';
+import { languageSchema } from './mail';
 import { productNameSchema } from './products';
 
 /** Every till holds each account's list. */

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { customerSchema, tierSchema } from '../catalogue';
-import { idSchema, instantSchema, nameSchema, noteSchema, uuidSchema } from '../fields';
+import { idSchema, instantSchema, nameSchema, reasonSchema, uuidSchema } from '../fields';
 import { contactSchema } from '../loyalty/contact';
 import { endpoint, pageOf, pageQuerySchema, versionSchema } from './endpoint';
 
-export const reasonSchema = z.string().trim().min(1).pipe(noteSchema);
 export const pointsCountSchema = z.int().min(1).max(100_000_000);
 export const directionSchema = z.enum(['add', 'remove']);
 

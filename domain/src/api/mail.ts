@@ -1,9 +1,7 @@
 import { z } from 'zod';
+import { emailSchema } from '../fields';
 import { doneSchema } from './auth';
 import { endpoint } from './endpoint';
-
-/** One address, so that no list or header can ride along in it. */
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
 /** The language that a mail is written in. One that the server lacks gives English. */
 export const languageSchema = z

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { instantSchema, nameSchema } from '../fields';
+import { emailSchema, instantSchema, nameSchema } from '../fields';
 import { employeeSchema, roleSchema } from '../staff';
 import { deviceSchema, doneSchema, newEmployeeIdSchema } from './auth';
 import { endpoint, pageOf, pageQuerySchema, versionSchema } from './endpoint';
-import { emailSchema, languageSchema } from './mail';
+import { languageSchema } from './mail';
 
 export const staffDetailsSchema = z.object({
   displayName: z.string().trim().pipe(nameSchema),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, nameSchema, noteSchema, uuidSchema } from '../fields';
+import { idSchema, instantSchema, nameSchema, reasonSchema, uuidSchema } from '../fields';
 import { amountSchema, percentSchema, quantitySchema } from '../money';
 import { taxLineSchema } from '../pricing/types';
 import { receiptNumberSchema } from '../receiptNumber';
@@ -8,7 +8,6 @@ import { MAX_LINES } from '../sale/sale';
 import { actorSchema } from '../staff';
 import { refuse } from './refuse';
 
-export const reasonSchema = noteSchema.trim().min(1);
 export const checkedReason = (text: string): string => reasonSchema.safeParse(text).data ?? refuse('reasonNeeded');
 
 export const voidSchema = z.object({

@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, uuidSchema } from '../fields';
+import { idSchema, instantSchema, reasonSchema, uuidSchema } from '../fields';
 import { amountSchema, cents, centsSchema, type Cents } from '../money';
 import { sumOf } from '../sale/balance';
 import type { Sale } from '../sale/sale';
 import { actorSchema } from '../staff';
-import { reasonSchema } from './corrections';
 import { shiftReportSchema } from './report';
 
 export const shiftSchema = z.object({

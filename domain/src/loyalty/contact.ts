@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { phoneKey } from '../codes';
-import { nameSchema, textSchema } from '../fields';
-
-export const emailSchema = z.email().max(254);
+import { emailSchema, nameSchema, textSchema } from '../fields';
 
 /** A phone-style identifier, with whatever punctuation it was typed. */
 export const phoneSchema = textSchema(32).refine(text => phoneKey(text) !== null, 'loyalty:invalid.phone');

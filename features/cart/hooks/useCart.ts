@@ -3,9 +3,8 @@ import { Refusal } from '@pumpside/domain/refusal';
 import type { Sale } from '@pumpside/domain/sale/sale';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { showToast } from '@/shared/hooks/toast';
+import { showError } from '@/shared/hooks/toast';
 import { useServices } from '@/shared/hooks/useServices';
-import { errorText } from '@/shared/locales/errorText';
 import type { CartService, CartView } from '../services/CartService';
 
 export type CartChange = Parameters<CartService['change']>[0];
@@ -28,7 +27,7 @@ export function useCartEdits(): CartEdits {
   return useMemo(() => {
     const explain = (error: unknown): null => {
       if (!(error instanceof Refusal)) log.error('A change to the cart failed', error);
-      showToast(errorText(error), 'danger');
+      showError(error);
       return null;
     };
     return {

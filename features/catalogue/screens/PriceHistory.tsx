@@ -7,6 +7,7 @@ import { Badge } from '@/shared/components/Badge';
 import { ListRow } from '@/shared/components/ListRow';
 import { Sheet } from '@/shared/components/Sheet';
 import { useFormat } from '@/shared/hooks/useFormat';
+import { dotted } from '@/shared/locales/phrases';
 import { priceText } from '../priceText';
 
 export function PriceHistory({ product, onClose }: { product: ManagedProduct; onClose(): void }): ReactNode {
@@ -22,7 +23,7 @@ export function PriceHistory({ product, onClose }: { product: ManagedProduct; on
         renderItem={({ price, from, setBy, state }) => (
           <ListRow
             title={priceText(format, product, price)}
-            subtitle={[format.dateTime(from), setBy].filter(Boolean).join(' · ')}
+            subtitle={dotted(format.dateTime(from), setBy)}
             trailing={state !== 'begun' && <Badge label={t(`history.${state}`)} tone={state === 'scheduled' ? 'info' : 'neutral'} />}
           />
         )}

@@ -1,4 +1,5 @@
-import { directionSchema, reasonSchema } from '@pumpside/domain/api/customers';
+import { directionSchema } from '@pumpside/domain/api/customers';
+import { reasonSchema } from '@pumpside/domain/fields';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

@@ -1,5 +1,5 @@
 import { mailStatement } from '@pumpside/domain/api/accounts';
-import { emailSchema } from '@pumpside/domain/api/mail';
+import { emailSchema } from '@pumpside/domain/fields';
 import type { Period } from '@pumpside/domain/period';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -6,6 +6,7 @@ import { Column } from '@/shared/components/Stack';
 import { SwitchRow } from '@/shared/components/SwitchRow';
 import { isOnControl, useKeys } from '@/shared/hooks/useKeys';
 import { useLayout } from '@/shared/hooks/useLayout';
+import { dotted } from '@/shared/locales/phrases';
 import type { FuelOrderForm } from '../hooks/useFuelOrder';
 
 /** The height of a preset's figure, quick amounts and keypad. Taking the same room keeps the choices above from moving. */
@@ -23,13 +24,11 @@ export function FillUpNote({ order, onSubmit }: { order: FuelOrderForm; onSubmit
       {draft && order.canTakeCart && (
         <SwitchRow
           label={t('order.withCart')}
-          hint={[
+          hint={dotted(
             draft.customer?.initials,
             draft.lines.length > 0 && t('cart:items', { count: itemCount(draft) }),
-            ...draft.coupons.map(({ code }) => code),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+            ...draft.coupons.map(({ code }) => code)
+          )}
           value={order.withCart}
           onChange={withCart => order.choose({ withCart })}
         />

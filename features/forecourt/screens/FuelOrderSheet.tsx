@@ -13,6 +13,7 @@ import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
 import { useAction } from '@/shared/hooks/useAction';
+import { dotted } from '@/shared/locales/phrases';
 import { useAppNavigation } from '@/shared/navigation/routes';
 import { FillUpNote } from '../components/FillUpNote';
 import { FuelChoices } from '../components/FuelChoices';
@@ -28,13 +29,11 @@ function hintFor({ quote: { sale }, mode, draft, grade }: FuelOrderForm, t: TFun
   const line = sale && fuelLineOf(sale);
   if (!line) return undefined;
   const replaced = draft && fuelLineOf(draft)?.nozzleId;
-  return [
+  return dotted(
     mode === 'amount' ? t('order.aboutLitres', { volume: line.quantity }) : t('order.comesTo', { amount: lineValue(line) }),
     sale.lines.length > 1 && t('order.plusItems', { count: itemCount(sale) - 1 }),
-    replaced && replaced !== grade?.id && t('order.replaces', { pump: placeOf(replaced).pumpNo }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    replaced && replaced !== grade?.id && t('order.replaces', { pump: placeOf(replaced).pumpNo })
+  );
 }
 
 interface Props {

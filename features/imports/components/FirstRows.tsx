@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
 import { useFormat } from '@/shared/hooks/useFormat';
+import { dotted } from '@/shared/locales/phrases';
 
 export function FirstRows({ rows }: { rows: ImportPreview['firstRows'] }): ReactNode {
   const { t } = useTranslation('imports');
@@ -15,7 +16,7 @@ export function FirstRows({ rows }: { rows: ImportPreview['firstRows'] }): React
         <ListRow
           key={row}
           title={name}
-          subtitle={[t('row', { row }), ...details].join(' · ')}
+          subtitle={dotted(t('row', { row }), ...details)}
           value={price === undefined ? undefined : format.piecePrice(price)}
         />
       ))}

@@ -15,7 +15,7 @@ import { useState } from 'react';
 import { FRESH, useServer } from '@/features/management/hooks/useServer';
 import { useAction, type Action } from '@/shared/hooks/useAction';
 import { useServices } from '@/shared/hooks/useServices';
-import { pickFile } from '../pickFile';
+import { pickFile } from './pickFile';
 
 const PROGRESS_EVERY_MS = 500;
 

@@ -11,6 +11,7 @@ import { Progress } from '@/shared/components/Progress';
 import { Column } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { errorText } from '@/shared/locales/errorText';
+import { dotted } from '@/shared/locales/phrases';
 import { ColumnChoices } from '../components/ColumnChoices';
 import { CountTiles } from '../components/CountTiles';
 import { EncodingChoice } from '../components/EncodingChoice';
@@ -71,9 +72,7 @@ function Footer({ kind, preview: { data: preview }, run, step, progress }: Impor
   return (
     <Column grow gap="sm">
       <Notice message={run.error} />
-      {step && (
-        <Progress label={[t(`progress.${step}`), progress && t('progress.rows', progress)].filter(Boolean).join(' · ')} {...progress} />
-      )}
+      {step && <Progress label={dotted(t(`progress.${step}`), progress && t('progress.rows', progress))} {...progress} />}
       <Button
         label={count > 0 ? t(`run.${kind}`, { count }) : t('run.label')}
         disabledReason={!step && obstacle && t(`run.${obstacle}`)}

@@ -7,8 +7,7 @@ import { Choices } from '@/shared/components/Choices';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ListRow } from '@/shared/components/ListRow';
 import { useFormat } from '@/shared/hooks/useFormat';
-
-const signed = (change: number, format: (value: number) => string): string => (change > 0 ? '+' : '') + format(change);
+import { dotted, signed } from '@/shared/locales/phrases';
 
 /** One ledger at a time: an account's, or with null the points'. */
 export function ActivityLists({ activity, accounts }: { activity: Activity; accounts: readonly Account[] }): ReactNode {
@@ -36,8 +35,8 @@ export function ActivityLists({ activity, accounts }: { activity: Activity; acco
         {rows.map(({ revision, kind, at, station, volume, plate, change }) => (
           <ListRow
             key={revision}
-            title={[t(`activity.kind.${kind}`), volume > 0 && format.litres(volume), plate].filter(Boolean).join(' · ')}
-            subtitle={[format.dateTime(at), station].filter(Boolean).join(' · ')}
+            title={dotted(t(`activity.kind.${kind}`), volume > 0 && format.litres(volume), plate)}
+            subtitle={dotted(format.dateTime(at), station)}
             value={change}
           />
         ))}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/components/Badge';
 import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
+import { dotted } from '@/shared/locales/phrases';
 import type { IssuedCoupon } from '../services/CardService';
 
 interface Props extends IssuedCoupon {
@@ -22,9 +23,7 @@ export function IssuedCouponRow({ coupon, productName, inCart, onAdd }: Props): 
       icon="ticket-percent-outline"
       iconTone="success"
       title={offer}
-      subtitle={[minTotal > 0 && t('coupon.minimum', { amount: minTotal }), t('coupon.validTo', { at: validTo })]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={dotted(minTotal > 0 && t('coupon.minimum', { amount: minTotal }), t('coupon.validTo', { at: validTo }))}
       trailing={
         inCart ? (
           <Badge tone="success" icon="check" label={t('coupon.inCart')} />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyValue } from '@/shared/components/KeyValue';
 import { Notice } from '@/shared/components/Notice';
 import { useFormat } from '@/shared/hooks/useFormat';
+import { dotted } from '@/shared/locales/phrases';
 
 export function PaymentSummary({ sale, onUndo }: { sale: Sale; onUndo(): unknown }): ReactNode {
   const { t } = useTranslation('payment');
@@ -16,7 +17,7 @@ export function PaymentSummary({ sale, onUndo }: { sale: Sale; onUndo(): unknown
     return amount > 0 ? t('paidBy', { method: t(`method.${method}`), amount }) : [];
   });
   const points = sale.pointsRedeemed > 0 ? [t('paidBy', { method: t('method.points'), amount: sale.pointsRedeemed })] : [];
-  const paid = [...points, ...parts].join(' · ');
+  const paid = dotted(...points, ...parts);
   return (
     <>
       <Notice

@@ -4,14 +4,12 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useOperator } from '@/features/sign-in/hooks/useOperator';
 import { useStation } from '@/features/sign-in/hooks/useSession';
-import { showToast } from '@/shared/hooks/toast';
+import { showError } from '@/shared/hooks/toast';
 import { useAction, type Action } from '@/shared/hooks/useAction';
 import { useServices } from '@/shared/hooks/useServices';
 import { errorText } from '@/shared/locales/errorText';
 import type { PrinterSetup } from '../repositories/printerSetup';
 import type { StoredReceipt } from '../repositories/ReceiptRepository';
-
-const showError = (error: unknown): void => showToast(errorText(error), 'danger');
 
 export function useHandOut(stored: StoredReceipt | null | undefined): { print: Action; share: Action; atPrinter: boolean } {
   const { printing } = useServices();

@@ -5,7 +5,7 @@ import { Card } from '@/shared/components/Card';
 import { Page } from '@/shared/components/Page';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { Facts, type Fact } from './Facts';
-import { VarianceBadge } from './VarianceBadge';
+import { ShiftBadge } from './ShiftBadge';
 
 const DRAWER = ['openingFloat', 'expectedCash', 'countedCash', 'variance'] as const;
 
@@ -31,7 +31,7 @@ export function ShiftDetail({ shift }: { shift: ShiftRow }): ReactNode {
       <Card title={t('shifts.trade')} gap="sm">
         <Facts facts={trade} />
       </Card>
-      <Card title={t('shifts.drawer')} action={<VarianceBadge variance={shift.variance} />} gap="sm">
+      <Card title={t('shifts.drawer')} action={<ShiftBadge variance={shift.variance} />} gap="sm">
         <Facts facts={DRAWER.map(name => [t(`shifts.${name}`), shift[name] !== null && format.money(shift[name])])} />
       </Card>
     </Page>

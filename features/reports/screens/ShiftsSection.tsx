@@ -9,7 +9,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { PeriodBar } from '../components/PeriodBar';
 import { ShiftDetail } from '../components/ShiftDetail';
-import { VarianceBadge } from '../components/VarianceBadge';
+import { ShiftBadge } from '../components/ShiftBadge';
 
 export function ShiftsSection(): ReactNode {
   const { t } = useTranslation('reports', { keyPrefix: 'shifts' });
@@ -27,7 +27,7 @@ export function ShiftsSection(): ReactNode {
         <ListRow
           title={format.dateTime(shift.openedAt)}
           subtitle={`${format.money(shift.takings)} · ${shift.till}\n${shift.openedBy}`}
-          trailing={<VarianceBadge variance={shift.variance} />}
+          trailing={<ShiftBadge variance={shift.variance} />}
           selected={shift.id === opened?.id}
           onPress={() => open(shift)}
         />

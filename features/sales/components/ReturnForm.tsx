@@ -1,5 +1,5 @@
-import { reasonSchema } from '@pumpside/domain/counter/corrections';
 import { priceReturn, type ReturnPicks } from '@pumpside/domain/counter/returns';
+import { reasonSchema } from '@pumpside/domain/fields';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

@@ -11,6 +11,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Column, Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useFormat } from '@/shared/hooks/useFormat';
+import { dotted } from '@/shared/locales/phrases';
 import type { SaleDetails } from '../services/SaleHistory';
 import { OnPumpBadge, SaleBadges } from './SaleBadges';
 
@@ -29,7 +30,7 @@ export function SaleLines({ details: { sale, returns, summary } }: { details: Sa
       line.discount > 0 && t('detail.off', { amount: line.discount }),
       returned > 0 && t('detail.returned', { quantity: inUnits(returned) }),
     ];
-    return parts.filter(Boolean).join(' · ');
+    return dotted(...parts);
   };
 
   return (
@@ -37,7 +38,7 @@ export function SaleLines({ details: { sale, returns, summary } }: { details: Sa
       <Column gap="xs" padding="md">
         <Heading>{sale.receiptNumber ? receiptNumberText(sale.receiptNumber) : t('pump', { pump: sale.fueling?.pumpNo })}</Heading>
         <Text variant="small" muted>
-          {[format.dateTime(sale.settledAt ?? sale.createdAt), sale.operator.name].join(' · ')}
+          {dotted(format.dateTime(sale.settledAt ?? sale.createdAt), sale.operator.name)}
         </Text>
         <Row wrap gap="xs">
           {summary ? <SaleBadges {...summary} /> : <OnPumpBadge settlement={sale.settlement} />}

@@ -5,6 +5,7 @@ import { Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { useFormat } from '@/shared/hooks/useFormat';
+import { dotted } from '@/shared/locales/phrases';
 import { space } from '@/shared/theme/tokens';
 import { makeStyles } from '@/shared/theme/useTheme';
 import type { SaleSummary } from '../repositories/SaleHistoryRepository';
@@ -40,7 +41,7 @@ export const SaleRow = memo(function SaleRow({ sale, selected, onOpen }: Props):
       </Row>
       <Row wrap gap="xs" justify="flex-end">
         <Text variant="caption" muted style={styles.facts}>
-          {facts.filter(Boolean).join(' · ')}
+          {dotted(...facts)}
         </Text>
         <Row wrap gap="xs" justify="flex-end" style={styles.badges}>
           {settled ? <SaleBadges {...sale} /> : <OnPumpBadge settlement={sale.settlement} />}

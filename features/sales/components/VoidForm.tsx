@@ -1,4 +1,4 @@
-import { reasonSchema } from '@pumpside/domain/counter/corrections';
+import { reasonSchema } from '@pumpside/domain/fields';
 import { netPaid, planRefunds } from '@pumpside/domain/sale/balance';
 import { fuelLineOf } from '@pumpside/domain/sale/sale';
 import type { ReactNode } from 'react';

@@ -6,8 +6,8 @@ import { useLayout } from '@/shared/hooks/useLayout';
 import { useStableCallback } from '@/shared/hooks/useStableCallback';
 import { radius } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
-import { loadDecoder } from '../decoder';
 import { Sightings } from '../Sightings';
+import { loadDecoder } from './decoder';
 
 const SETTINGS: BarcodeSettings = { barcodeTypes: ['qr', 'ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'itf14', 'datamatrix'] };
 

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useStableCallback } from '@/shared/hooks/useStableCallback';
-import { PageKeys } from '../PageKeys';
 import type { KeyboardScannerProps } from './KeyboardScanner';
+import { PageKeys } from './PageKeys';
 
 // Listeners run in the order in which they were added, and this one must come before any keypad's or shortcut's.
 const keys = new PageKeys();

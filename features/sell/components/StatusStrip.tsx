@@ -7,6 +7,7 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useNow } from '@/shared/hooks/useNow';
+import { dotted } from '@/shared/locales/phrases';
 import { size, space, type Tone } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import type { TillStatus } from '../hooks/useTillStatus';
@@ -57,9 +58,7 @@ export function StatusStrip({ link, online, pulledAt, waiting, failed, toReview,
         )}
         {!online ? (
           <Fact icon="cloud-off-outline" tone="warning">
-            {[age ? t('offline', { age }) : t('offlineNoData'), waiting > 0 && t('waiting', { count: waiting })]
-              .filter(Boolean)
-              .join(' · ')}
+            {dotted(age ? t('offline', { age }) : t('offlineNoData'), waiting > 0 && t('waiting', { count: waiting }))}
           </Fact>
         ) : failed > 0 ? (
           <Fact icon="alert-circle" tone="danger">

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { showToast } from '@/shared/hooks/toast';
+import { showError } from '@/shared/hooks/toast';
 import { useServices } from '@/shared/hooks/useServices';
-import { errorText } from '@/shared/locales/errorText';
 import type { RingUp } from './useRingUp';
 
 export interface GoodsSearch {
@@ -15,7 +14,6 @@ export interface GoodsSearch {
 }
 
 const EMPTY = { text: '', marked: -1 };
-const explain = (error: unknown): void => showToast(errorText(error), 'danger');
 
 /** The search-or-scan field, which is emptied when it closes. */
 export function useGoodsSearch(open: boolean, { add, takeCode }: RingUp): GoodsSearch {
@@ -35,7 +33,7 @@ export function useGoodsSearch(open: boolean, { add, takeCode }: RingUp): GoodsS
     // A card number may be a part of some product's barcode, so digits alone never choose a match.
     type: typed => setField({ text: typed, marked: /\p{L}/u.test(typed) ? 0 : -1 }),
     mark: index => setField({ text, marked: index }),
-    submit: () => submit().catch(explain),
-    scan: code => takeCode(code).catch(explain),
+    submit: () => submit().catch(showError),
+    scan: code => takeCode(code).catch(showError),
   };
 }

@@ -1,9 +1,8 @@
-import type { Cents } from '@pumpside/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/components/Badge';
 
-export function VarianceBadge({ variance }: { variance: Cents }): ReactNode {
+export function VarianceBadge({ variance }: { variance: number }): ReactNode {
   const { t } = useTranslation('shift-close');
   if (variance === 0) return <Badge tone="success" icon="check" label={t('variance.none')} />;
   return variance < 0 ? (

@@ -17,6 +17,7 @@ import { typedDecimal } from '@/shared/forms/typed';
 import { useZodForm } from '@/shared/forms/useZodForm';
 import { showToast } from '@/shared/hooks/toast';
 import { useFormat } from '@/shared/hooks/useFormat';
+import { dotted } from '@/shared/locales/phrases';
 import { useAppNavigation } from '@/shared/navigation/routes';
 import { useCashMovements, useShiftTopUps } from '../hooks/useCashMovements';
 
@@ -34,7 +35,7 @@ function MovementRow({ movement: { id, saleId, kind, amount, reason, operator, a
       testID="cash-movement"
       icon={ICONS[kind]}
       title={reason}
-      subtitle={[t(`title.${kind}`), format.time(at), operator.name].join(' · ')}
+      subtitle={dotted(t(`title.${kind}`), format.time(at), operator.name)}
       value={format.amount(kind === 'paidIn' ? amount : -amount)}
       onPress={() => navigation.navigate('Receipt', { subjectId: saleId ?? id })}
     />
@@ -55,7 +56,7 @@ function TopUpsCard(): ReactNode {
           chevron
           icon="wallet-plus-outline"
           title={receiptNumberText(receiptNumber)}
-          subtitle={[t(`receipts:method.${method}`), format.time(at), operator.name].join(' · ')}
+          subtitle={dotted(t(`receipts:method.${method}`), format.time(at), operator.name)}
           value={format.amount(amount)}
           onPress={() => navigation.navigate('Receipt', { subjectId: id })}
         />

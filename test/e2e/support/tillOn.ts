@@ -9,7 +9,7 @@ function reportConnection(online: boolean) {
   navigator.connection.dispatchEvent(new Event('change'));
 }
 
-/** What a cashier can do at a page that shows the till. Other screens have helpers of their own, which take `till.page`. */
+/** What a cashier can do at a page that shows the till. The steps of other screens are in ../screens, and take `till.page`. */
 export function tillOn(page: Page) {
   const screens = signInScreens(page);
   const isApi = ({ pathname }: URL) => !/^\/($|_expo\/|assets\/)|\.\w+$/.test(pathname);

@@ -1,6 +1,6 @@
 import { flushSync } from 'react-dom';
 import { isInTextField } from '@/shared/hooks/useKeys';
-import { KEY_GAP_MS, KeyBurst } from './KeyBurst';
+import { KEY_GAP_MS, KeyBurst } from '../KeyBurst';
 
 type Listener = (code: string) => unknown;
 
