@@ -9,7 +9,9 @@ export class BadRow {
 }
 
 /** What other programs write in place of nothing. */
-const NOTHING = /^(#?n\/a|na|nan|null|none|[-–—])$/i;
+const NOTHING = /^(n\/a|na|nan|null|none|[-–—])$/i;
+/** As #REF!, #N/A and the rest read in the four languages of the titles. */
+const FORMULA_ERROR = /^#(N\/[AD]|NV|[¡¿]?[\p{Lu}/0]+[!?])$/u;
 /** What bytes turn into under the wrong encoding. */
 const GARBLED = /[\p{Cc}\p{Surrogate}\ufffd]/u;
 const YES = /^(y|yes|true|1|x|si|s|oui|o|vrai|verdadero|ja|j|wahr)$/;
@@ -41,6 +43,7 @@ export class Row {
   text(field: ImportField): string | undefined {
     const cell = this.cell(field);
     if (GARBLED.test(cell)) this.refuse(field, 'unreadable');
+    if (FORMULA_ERROR.test(cell)) this.refuse(field, 'formulaError');
     return cell.normalize() || undefined;
   }
 

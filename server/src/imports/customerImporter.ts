@@ -1,6 +1,8 @@
 import { searchKey } from '@pumpside/domain/codes';
 import { and, type SQL } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
+import { auditEach } from '../audit/audit';
+import { changesBetween } from '../audit/changes';
 import { addCustomers, contactColumns } from '../customers/addCustomers';
 import { itsDetails, listedFields } from '../customers/queries';
 import { customer, customerDetails as details } from '../customers/schema';
@@ -8,8 +10,8 @@ import type { Queryable } from '../database/connect';
 import { updateMany } from '../database/updateMany';
 import { openPoints } from '../ledgers/openPoints';
 import { among, type Manager } from '../management/records';
-import { storedBefore, type Importer } from './Importer';
-import { decideOnCustomers, digitsOf, type Stored } from './matchCustomers';
+import { checkUnedited, storedBefore, type Importer } from './Importer';
+import { decideOnCustomers, digitsOf, type Change, type Stored } from './matchCustomers';
 import { claims } from './matching';
 import { readCustomerRow, type CustomerRow } from './understand';
 
@@ -17,7 +19,7 @@ function readPossibleMatches(db: Queryable, items: CustomerRow[]): Promise<Store
   const all = (keyOf: (item: CustomerRow) => string | null | undefined): string[] => items.flatMap(item => keyOf(item) ?? []);
   const having = (condition: SQL) =>
     db
-      .select({ ...listedFields, importedCard: details.importedCard })
+      .select({ ...listedFields, importedCard: details.importedCard, version: customer.version })
       .from(customer)
       .innerJoin(details, itsDetails)
       .where(and(condition, storedBefore(details.createdAt)));
@@ -33,7 +35,7 @@ function readPossibleMatches(db: Queryable, items: CustomerRow[]): Promise<Store
   );
 }
 
-export function customerImporter(manager: Manager): Importer<CustomerRow, Stored> {
+export function customerImporter(manager: Manager): Importer<CustomerRow, Change> {
   const claim = claims();
   return {
     understand: readCustomerRow,
@@ -41,7 +43,10 @@ export function customerImporter(manager: Manager): Importer<CustomerRow, Stored
     load: async (db, items) => decideOnCustomers(await readPossibleMatches(db, items), claim),
 
     async write(tx, added, changes) {
-      const edits = changes.map(({ id, tier, blocked, ...contact }) => ({ id, tier, blocked, ...contactColumns(contact) }));
+      await checkUnedited(changes, ids =>
+        tx.select({ version: customer.version }).from(customer).where(among(customer.id, ids)).for('no key update')
+      );
+      const edits = changes.map(({ edited: { id, tier, blocked, ...contact } }) => ({ id, tier, blocked, ...contactColumns(contact) }));
       await updateMany(
         tx,
         customer,
@@ -54,6 +59,8 @@ export function customerImporter(manager: Manager): Importer<CustomerRow, Stored
         ['customerId'],
         edits.map(edit => ({ ...edit.details, customerId: edit.id }))
       );
+      const deeds = changes.map(({ known, edited }) => ({ subject: edited, details: changesBetween(known, edited) }));
+      await auditEach(tx, manager, 'customer.changed', deeds);
 
       const created = await addCustomers(tx, added);
       const balances = created.map(({ id }, index) => ({ customerId: id, points: added[index]?.points ?? 0 }));

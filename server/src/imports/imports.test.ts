@@ -1,5 +1,7 @@
+import { eventually } from '@/test/eventually';
 import { addCustomer, addProduct, addStation } from '@/test/server/builders';
 import { useServer } from '@/test/server/useServer';
+import { transaction } from '../database/connect';
 
 const server = useServer();
 
@@ -54,6 +56,39 @@ test('an import makes an edit that was begun before it a conflict', async () => 
   const [seen] = await products(admin, 'sponge');
   await importFile(admin, 'products', 'Name,Price,Tax\nSponge,2.50,9');
   expect((await admin.put(`/products/${seen.id}`, seen)).body.code).toBe('editConflict');
+});
+
+test.each([
+  ['customers', 'Name,Tier\nCrossed Over,gold', 'customer', 'blocked = true', () => addCustomer(server, { name: 'Crossed Over' })],
+  ['products', 'Name,Price,Barcode\nCider,3.00,96385074', 'product', 'minimum_age = 18', id => addProduct(server, id, { name: 'Cider' })],
+])('an import of %s does not undo an edit that is saved while it runs', async (kind, file, table, edit, add) => {
+  const station = await addStation(server);
+  const { id } = await add(station.id);
+  const url = await upload(station.admin, file);
+  const { reply } = await transaction(server.db, async tx => {
+    await tx.$client.query(`update ${table} set ${edit}, version = version + 1 where id = $1`, [id]);
+    const reply = station.admin.post(`${url}/run`, { kind, fileName: 'list.csv' });
+    const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    await eventually(async () => expect(await server.query(waiting)).toHaveLength(1));
+    return { reply };
+  });
+  expect((await reply).body.code).toBe('importCrossed');
+  expect(await server.query(`select from ${table} where id = $1 and ${edit}`, id)).toHaveLength(1);
+});
+
+test('what an import changes is in the audit log, with both values', async () => {
+  const { admin, id } = await addStation(server);
+  await addCustomer(server, { name: 'Let Back In', blocked: true });
+  await addProduct(server, id, { name: 'Lager', minimumAge: 18 });
+  await addProduct(server, id, { name: 'Only dearer' });
+  await importFile(admin, 'customers', 'Name,Blocked\nLet Back In,no');
+  await importFile(admin, 'products', 'Name,Price,Age,Tax\nLager,2.00,16,9\nOnly dearer,9.99,,');
+
+  const changed = `select subject_name, details -> 'changes' as changes from audit_entry where station_id = $1 and details ? 'changes' order by id`;
+  expect(await server.query(changed, id)).toEqual([
+    { subject_name: 'Let Back In', changes: { blocked: { from: true, to: false } } },
+    { subject_name: 'Lager', changes: { minimumAge: { from: 18, to: 16 }, taxRate: { from: null, to: 9000 } } },
+  ]);
 });
 
 test('a failure in the last batch leaves nothing behind, and a retry imports once', async () => {

@@ -9,6 +9,7 @@ import { applyOnce } from '../management/applyOnce';
 import { found, type BodyOf, type Manager } from '../management/records';
 import { customerImporter } from './customerImporter';
 import { goThrough } from './goThrough';
+import { importCrossed } from './Importer';
 import { findLayout } from './layout';
 import { openFile } from './openFile';
 import { productImporter } from './productImporter';
@@ -65,19 +66,18 @@ export function importRows(
   id: string,
   { fileName, ...choices }: BodyOf<typeof runImport>
 ): Promise<ImportCounts> {
-  const busy = new HttpError(409, 'importCrossed', 'Someone else was changing the same records. Nothing was imported.');
   return applyOnce(db, manager, { id, ...choices }, async tx => {
     // Two imports at once would each add what the other has not yet committed.
     const { rows } = await tx.execute<{ alone: boolean }>(
       sql`select pg_try_advisory_xact_lock(hashtext(${`import ${choices.kind}`})) as alone`
     );
-    if (!only(rows).alone) throw busy;
+    if (!only(rows).alone) throw importCrossed();
     const { counts, undecided } = await pass(db, tx, manager, id, choices, true);
     if (undecided.length > 0) throw new HttpError(422, 'columnsUndecided', 'Choose the columns first.');
     await tx.delete(importFile).where(ownFile(manager, id));
     await audit(tx, manager, `${choices.kind}.imported`, { id, name: fileName }, counts);
     return counts;
   }).catch((error: unknown) => {
-    throw violatedUnique(error) || isDeadlock(error) ? busy : error;
+    throw violatedUnique(error) || isDeadlock(error) ? importCrossed() : error;
   });
 }

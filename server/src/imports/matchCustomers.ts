@@ -4,12 +4,17 @@ import { groupedBy, overlaid, type Claim, type Decide } from './matching';
 import { BadRow } from './Row';
 import type { CustomerRow } from './understand';
 
-export type Stored = ListedCustomer & { importedCard: string | null };
+export type Stored = ListedCustomer & { importedCard: string | null; version: number };
+
+export interface Change {
+  known: Stored;
+  edited: Stored;
+}
 
 export const digitsOf = ({ phone }: { phone?: string | null }): string | null => (phone ? phoneKey(phone) : null);
 
 /** A customer is known by card, then by phone, then by name and e-mail address. A name alone finds only someone who has nothing else. */
-export function decideOnCustomers(stored: Stored[], claim: Claim): Decide<CustomerRow, Stored> {
+export function decideOnCustomers(stored: Stored[], claim: Claim): Decide<CustomerRow, Change> {
   const personKey = (person: CustomerRow | Stored): string => `${searchKey(person.name)} ${person.email ?? digitsOf(person)}`;
   const withCard = groupedBy(stored, known => known.cardCode);
   const withFormerCard = groupedBy(stored, known => known.importedCard);
@@ -28,6 +33,8 @@ export function decideOnCustomers(stored: Stored[], claim: Claim): Decide<Custom
     if (holder && holder !== phoneOwner && !isSamePerson(holder)) throw new BadRow({ cause: 'cardTaken', value: cardCode });
     if (phoneOwner && phoneOwner !== known) throw new BadRow({ cause: 'phoneTaken', value: phone });
     claim(row, [cardCode ? `card ${cardCode}` : personKey(item), digits, known?.id]);
-    return known ? (overlaid(known, { name, email, phone, tier, blocked }) ?? 'unchanged') : 'added';
+    if (!known) return 'added';
+    const edited = overlaid(known, { name, email, phone, tier, blocked });
+    return edited ? { known, edited } : 'unchanged';
   };
 }

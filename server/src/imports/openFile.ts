@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { join } from 'node:path';
+import { extname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { MAX_IMPORT_BYTES } from '@pumpside/domain/api/imports';
@@ -20,9 +20,11 @@ const ZIP = '504b0304';
 /** Also the start of an xlsx file that has a password. */
 const OLD_EXCEL = 'd0cf11e0';
 const MAX_SHEETS = 50;
+/** It lies beside this file, built or not. */
+const READER = [...(extname(__filename) === '.ts' ? ['--require', 'tsx/cjs'] : []), join(__dirname, `readWorkbook${extname(__filename)}`)];
 
 function openWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
-  const command = ['--max-old-space-size=256', '--max-semi-space-size=2', join(__dirname, 'readWorkbook.mjs')];
+  const command = ['--max-old-space-size=256', '--max-semi-space-size=2', ...READER];
   return new Promise((resolve, reject) => {
     const { stdin } = execFile(process.execPath, command, { timeout: 60_000, maxBuffer: 2 * MAX_IMPORT_BYTES }, (error, output) => {
       if (!error) resolve((JSON.parse(output) as Sheet[]).slice(0, MAX_SHEETS));

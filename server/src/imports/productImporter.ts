@@ -1,5 +1,7 @@
 import { barcodeKey, searchKey } from '@pumpside/domain/codes';
 import { and, or } from 'drizzle-orm';
+import { auditEach } from '../audit/audit';
+import { changesBetween } from '../audit/changes';
 import { addProducts, addToRange, productKeys } from '../catalogue/addProducts';
 import { selectProducts } from '../catalogue/queries';
 import { price, product, productNameKey, stationProduct } from '../catalogue/schema';
@@ -7,13 +9,24 @@ import type { Transaction } from '../database/connect';
 import { insertMany } from '../database/insertMany';
 import { updateMany } from '../database/updateMany';
 import { among, type Manager } from '../management/records';
-import { storedBefore, type Importer } from './Importer';
+import { checkUnedited, storedBefore, type Importer } from './Importer';
 import { claims } from './matching';
 import { decideOnProducts, type Change } from './matchProducts';
 import { productReader, type ProductRow } from './understand';
 
 async function writeChanges(tx: Transaction, manager: Manager, changes: Change[]): Promise<void> {
   const { stationId, actor: setBy } = manager;
+  await checkUnedited(changes, async ids => {
+    await tx.select({ id: product.id }).from(product).where(among(product.id, ids)).for('no key update');
+    return selectProducts(tx, manager).where(among(product.id, ids));
+  });
+  // A price list changes thousands of prices, which the price history keeps.
+  const deeds = changes.map(({ known, shared, range }) => {
+    const { taxRate, active } = range ?? known;
+    return { subject: shared ?? known, details: changesBetween(known, { ...(shared ?? known), taxRate, active }) };
+  });
+  await auditEach(tx, manager, 'product.changed', deeds);
+
   const sold = changes.filter(({ known }) => known.price !== null);
   const renamed = changes.flatMap(({ shared }) => shared ?? []);
   await updateMany(

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { previewOf } from '@/dev/imports/previewOf';
 
@@ -41,6 +42,18 @@ test('a workbook is read from the sheet that has the titles, with its numbers as
   await expect(read(file.subarray(0, 400))).rejects.toMatchObject({ code: 'unreadableWorkbook' });
 });
 
+test("a formula's error in a workbook is a problem, not an empty cell", async () => {
+  const parts = unzipSync(await readFile('test/fixtures/price-list.xlsx'));
+  const sheet = 'xl/worksheets/sheet2.xml';
+  const failed = Buffer.from(parts[sheet])
+    .toString()
+    .replace(/<c r="C7".*?<\/c>/, '<c r="C7" t="e"><f>NA()</f><v>#N/A</v></c>');
+  expect(await read(zipSync({ ...parts, [sheet]: strToU8(failed) }))).toMatchObject({
+    rows: PRODUCTS,
+    problems: [{ row: 7, message: 'Barcode: its formula gives the error #N/A.' }],
+  });
+});
+
 test.each([
   ['Diesel can,"1,799",,', 'ambiguous'],
   ['Tea,2,50,,', 'more cells'],
@@ -54,6 +67,8 @@ test.each([
   ['Tea,2.50,12345678905,', 'leading zero'],
   ['Tea,2.50,"80656074,80085430",', 'not valid'],
   ['Tea,2.50,,0.21', 'fraction or a percentage'],
+  ['Tea,2.50,#N/A,', 'formula'],
+  ['#REF!,2.50,,', 'formula'],
   ['COFFEE,2.60,,', 'duplicate of row 2'],
   ['-----,2.50,,', 'not valid'],
   ['Total,2.50,,', 'totals'],
