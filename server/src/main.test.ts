@@ -63,11 +63,27 @@ test('admin:create makes an administrator without a station, once, and only with
     return ended;
   }
   const { password } = LOGINS.admin;
-  expect(await create('short')).toEqual({ code: 1, output: expect.stringContaining('password:') });
+  expect(await create('short')).toEqual({ code: 1, output: 'Password: Use 10 to 200 characters.\n' });
   expect(await create(password)).toEqual({ code: 0, output: expect.not.stringContaining(password) });
   expect(await create(LOGINS.cashier.password)).toEqual({ code: 1, output: 'The employee ID owner is taken.\n' });
   expect((await clientOf(server).post('/auth/login', { employeeId: 'owner', password })).body).toMatchObject({
     role: 'admin',
     stationId: null,
   });
+});
+
+test('admin:password lets an administrator back in, signs them out elsewhere, and is for nobody else', async () => {
+  const station = await addStation(server);
+  const idOf = async role => (await server.query('select id from employee where station_id = $1 and role = $2', station.id, role))[0].id;
+  const [employeeId, password] = [await idOf('admin'), 'a password set on the server'];
+  function reset(id) {
+    const { child, ended } = runEntry('resetAdminPassword', { DATABASE_URL: server.databaseUrl }, ['--id', id]);
+    child.stdin.end(password);
+    return ended;
+  }
+  expect(await reset(await idOf('cashier'))).toEqual({ code: 1, output: expect.stringContaining('No active administrator') });
+  expect((await reset(employeeId)).code).toBe(0);
+  expect((await station.admin.get('/staff')).status).toBe(401);
+  expect((await clientOf(server).post('/auth/login', { employeeId, password })).body).toMatchObject({ stationId: station.id });
+  expect(await server.query(`select station_id from audit_entry where action = 'password.restored'`)).toEqual([{ station_id: station.id }]);
 });

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 
 /** Runs one of the server's entry points as its own process, away from any `.env`. */
-export function runEntry(entry: 'main' | 'createAdmin', env: Record<string, string>, args: string[] = []) {
+export function runEntry(entry: 'main' | 'createAdmin' | 'resetAdminPassword', env: Record<string, string>, args: string[] = []) {
   const file = join(__dirname, `../../server/src/${entry}.ts`);
   const child = spawn(process.execPath, ['--import', 'tsx', file, ...args], {
     cwd: __dirname,
