@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { outstanding, refundsDue } from '@pumpside/domain/sale/balance';
 import { ACCOUNTS, COUPONS, CUSTOMERS } from '@/dev/sample/codes';
+import { goodsId } from '@/dev/sample/goods';
+import { addAccount, addCustomer } from '../server/builders';
 import { cashierAt } from './cashier';
 import { PUMPS_PER_STATION } from './world';
 
@@ -88,12 +90,15 @@ export const ACTIONS = {
     await cashier.spending(() => till.dispense.authorize(order, vehicleOf(allowance.account)));
   }),
 
-  /** Every till charges most of one account's balance at the same moment. */
+  /** Every till charges most of a new account's balance at the same moment. */
   async raceForAccount({ world }) {
+    const { id: customerId, cardCode } = await addCustomer(world.server);
+    await addAccount(world.server, { customerId, balance: 10_000, allowedProductIds: [goodsId('Breakdown kit')] });
     const ready = [];
     for (const counter of world.counters.filter(({ till, dead }) => !dead && !inCart(till) && !till.operators.store.getState().locked)) {
+      if (!(await counter.till.lookups.customer(cardCode))) continue;
       await counter.till.addGoods('Breakdown kit', 'Breakdown kit');
-      const sale = await counter.till.attach(CUSTOMERS.client.cardCode);
+      const sale = await counter.till.attach(cardCode);
       const [{ account, payable }] = await counter.till.payment.accountOffers(sale.id);
       ready.push(() =>
         cashierAt(world, counter).pay(sale, { method: 'account', accountId: account.id, amount: payable, vehicle: vehicleOf(account) })
