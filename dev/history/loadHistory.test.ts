@@ -1,4 +1,5 @@
 import { issueToken } from '@pumpside/server/auth/tokens';
+import { MIDDAY_ZONE } from '@/test/middayZone';
 import { clientOf } from '@/test/server/client';
 import { useServer } from '@/test/server/useServer';
 import { LOGINS } from '../logins';
@@ -8,7 +9,7 @@ import { loadHistory } from './loadHistory';
 const server = useServer();
 
 test('the history fills the reports, raises only the trouble that it means to, and leaves the sample balances alone', async () => {
-  await loadSampleStation(server.db, { controllerPort: 7070 });
+  await loadSampleStation(server.db, { controllerPort: 7070, timeZone: MIDDAY_ZONE });
   const balances = () => server.query('select id, points_balance from customer union all select id, balance from account');
   const before = await balances();
   await loadHistory(server.db, 7);

@@ -20,7 +20,7 @@ import { MISHAPS } from './mishaps';
 import { PastTill, staffAs } from './PastTill';
 import { anyOf, usualSale, type Range, type Start } from './visits';
 
-const { id: stationId, timeZone } = SAMPLE_STATION;
+const stationId = SAMPLE_STATION.id;
 
 /** From Sunday on. */
 const SALES_BY_WEEKDAY = [18, 28, 26, 28, 32, 42, 34];
@@ -34,6 +34,7 @@ const VARIANCES = [0, 0, 0, 0, 0, 0, 20, -10, -55, 200, -500];
 
 /** The history has customers of its own, so that those whose codes are printed keep their round balances. */
 async function prepareRange(tx: Transaction): Promise<Range> {
+  const own = only(await tx.select(stationFields).from(station).where(eq(station.id, stationId)));
   const enrol = async (wanted: Parameters<typeof addCustomers>[1]): Promise<Range['regulars']> => {
     const ids = (await addCustomers(tx, wanted)).map(({ id }) => id);
     return tx.select(customerFields).from(customer).where(inArray(customer.id, ids));
@@ -54,14 +55,14 @@ async function prepareRange(tx: Transaction): Promise<Range> {
     customerId: builders.id,
     type: 'commercial',
     creditLimit: cents(2_000_000),
-    timeZone,
+    timeZone: own.timeZone,
     allowedProductIds: products.flatMap(({ id, kind }) => (kind === 'fuel' ? id : [])),
     vehiclePlates: fleet.plates,
   });
   const rules = discountRuleSchema
     .array()
     .parse(await tx.select(ruleFields).from(discountRule).where(eq(discountRule.stationId, stationId)));
-  return { products, rules, regulars, fleet, station: only(await tx.select(stationFields).from(station).where(eq(station.id, stationId))) };
+  return { products, rules, regulars, fleet, station: own };
 }
 
 async function bindPastTill(db: Database, boundAt: Instant): Promise<PastTill> {
@@ -72,9 +73,10 @@ async function bindPastTill(db: Database, boundAt: Instant): Promise<PastTill> {
 
 /** Gives the sample station days of trade that end now, so that its reports have something to show. */
 export async function loadHistory(db: Database, days: number): Promise<void> {
+  const range = await transaction(db, prepareRange);
+  const { timeZone } = range.station;
   const now = Date.now();
   const today = dayIn(timeZone, new Date(now).toISOString());
-  const range = await transaction(db, prepareRange);
   const till = await bindPastTill(db, instantIn(timeZone, addDays(today, -days)));
 
   for (let ago = days; ago >= 0; ago--) {

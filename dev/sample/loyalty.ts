@@ -13,7 +13,7 @@ const RANGES = { diesel: [GRADES.diesel.id], fuel, all: [...fuel, ...GOODS.map((
 
 const inDays = (days: number): string => new Date(Date.now() + days * 86_400_000).toISOString();
 
-export async function addSampleCustomers(tx: Transaction): Promise<void> {
+export async function addSampleCustomers(tx: Transaction, timeZone: string): Promise<void> {
   const opening = { kind: 'opening', stationId, at: inDays(-60) } as const;
   await addCustomers(
     tx,
@@ -27,7 +27,7 @@ export async function addSampleCustomers(tx: Transaction): Promise<void> {
       customerId: CUSTOMERS[owner].id,
       creditLimit: cents(creditLimit),
       dailyVolumeLimit: dailyLimit && centilitres(dailyLimit),
-      timeZone: SAMPLE_STATION.timeZone,
+      timeZone,
       allowedProductIds: RANGES[products],
       vehiclePlates: [...plates],
     });

@@ -58,12 +58,19 @@ export interface SampleOptions {
   controllerHost?: string;
   controllerKey?: string;
   pumps?: number;
+  timeZone?: string;
 }
 
 /** Loads Harbour Road and resolves with true. If it is already there, only its controller's address and key are brought up to date. */
 export function loadSampleStation(
   db: Database,
-  { controllerPort, controllerHost = '127.0.0.1', controllerKey, pumps = SAMPLE_STATION.pumps }: SampleOptions
+  {
+    controllerPort,
+    controllerHost = '127.0.0.1',
+    controllerKey,
+    pumps = SAMPLE_STATION.pumps,
+    timeZone = SAMPLE_STATION.timeZone,
+  }: SampleOptions
 ): Promise<boolean> {
   return transaction(db, async tx => {
     const controller = { controllerHost, controllerPort, controllerKey };
@@ -76,10 +83,10 @@ export function loadSampleStation(
       taxNumber: 'IE0000000X',
       footer: 'Thank you. Drive safely.',
     };
-    await tx.insert(station).values({ ...SAMPLE_STATION, ...controller, taxRate: percent(SAMPLE_STATION.taxRate), seller });
+    await tx.insert(station).values({ ...SAMPLE_STATION, ...controller, timeZone, taxRate: percent(SAMPLE_STATION.taxRate), seller });
     await addStaff(tx);
     await addRange(tx, pumps);
-    await addSampleCustomers(tx);
+    await addSampleCustomers(tx, timeZone);
     await addSamplePromotions(tx);
     return true;
   });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { createDatabase, dropDatabase } from '@/dev/database';
 import { LOGINS } from '@/dev/logins';
 import { eventually } from '@/test/eventually';
@@ -6,6 +5,7 @@ import { addCustomer, addStation } from '@/test/server/builders';
 import { clientOf } from '@/test/server/client';
 import { lineOf, saleOf } from '@/test/server/records';
 import { runEntry, startServerProcess } from '@/test/server/serverProcess';
+import { testDatabaseName } from '@/test/server/startServer';
 import { useServer } from '@/test/server/useServer';
 import { transaction } from './database/connect';
 import { migrateDatabase } from './migrate';
@@ -29,7 +29,7 @@ test.each([
 });
 
 test('servers that start together on an empty database all migrate it', async () => {
-  const name = `pumpside_test_${randomUUID().slice(0, 8)}`;
+  const name = testDatabaseName();
   const url = await createDatabase(name);
   const outcomes = await Promise.allSettled([url, url, url].map(migrateDatabase));
   await dropDatabase(name);

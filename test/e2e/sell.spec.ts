@@ -1,5 +1,7 @@
+import { dayIn } from '@pumpside/domain/days';
 import { COUPONS, CUSTOMERS } from '../../dev/sample/codes';
 import { GOODS } from '../../dev/sample/goods';
+import { MIDDAY_ZONE } from '../middayZone';
 import { expect, test } from './fixtures';
 import { scanWithKeyboard } from './scanner';
 import { expectSales } from './support/expectSales';
@@ -46,7 +48,7 @@ test('an age is asked for once in a sale, and a refusal adds nothing', async ({ 
   const scan = () => scanWithKeyboard(till.page, RESTRICTED.barcode);
   const question = till.page.getByRole('dialog', { name: 'Is the customer 18 or over?' });
   await scan();
-  await expect(question).toContainText(String(new Date().getFullYear() - 18));
+  await expect(question).toContainText(String(parseInt(dayIn(MIDDAY_ZONE, new Date().toISOString())) - 18));
   await till.checkScreen('age');
   await till.tap('Do not sell');
   await expect(till.payButton).toBeDisabled();

@@ -1,17 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { connectDatabase } from '@pumpside/server/database/connect';
 import { dropDatabase, prepareDatabase } from '../../dev/database';
 import { startForecourt, type ForecourtOptions } from '../../dev/forecourt/startForecourt';
 import { loadSampleStation } from '../../dev/sample/station';
-import { startServer } from '../server/startServer';
-
-const newName = () => `pumpside_test_${randomUUID().slice(0, 8)}`;
+import { MIDDAY_ZONE } from '../middayZone';
+import { startServer, testDatabaseName } from '../server/startServer';
 
 /** A database with the sample station. Cloning it is quicker than loading the station again. */
 export async function createTemplate() {
-  const name = newName();
+  const name = testDatabaseName();
   const db = connectDatabase(await prepareDatabase(name), 1);
-  await loadSampleStation(db, { controllerPort: 1 }).finally(() => db.$client.end());
+  await loadSampleStation(db, { controllerPort: 1, timeZone: MIDDAY_ZONE }).finally(() => db.$client.end());
   return { name, drop: () => dropDatabase(name) };
 }
 
@@ -25,7 +23,7 @@ export interface StationOptions extends ForecourtOptions {
 
 /** All that a till talks to: the real server on a database of its own, and the real bridge with pumps that the test drives. */
 export async function startStation({ sample = true, env, template, ...options }: StationOptions = {}) {
-  const name = newName();
+  const name = testDatabaseName();
   const cleanUps: (() => unknown)[] = [() => dropDatabase(name)];
   const close = async () => {
     for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
@@ -37,7 +35,12 @@ export async function startStation({ sample = true, env, template, ...options }:
     const server = await startServer({ DATABASE_URL, ...env });
     cleanUps.push(server.close);
     if (sample)
-      await loadSampleStation(server.db, { controllerPort: forecourt.port, controllerKey: forecourt.key, pumps: options.pumpCount });
+      await loadSampleStation(server.db, {
+        controllerPort: forecourt.port,
+        controllerKey: forecourt.key,
+        pumps: options.pumpCount,
+        timeZone: MIDDAY_ZONE,
+      });
     return { server, forecourt, close };
   } catch (error) {
     await close();

@@ -1,16 +1,23 @@
+import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import { buildServer } from '@pumpside/server/buildServer';
 import { connectDatabase } from '@pumpside/server/database/connect';
 import { readSettings } from '@pumpside/server/settings';
 import { dropDatabase, prepareDatabase } from '../../dev/database';
+import { eventually } from '../eventually';
+
+export const testDatabaseName = () => `pumpside_test_${randomUUID().slice(0, 8)}`;
 
 /** The real server on a free loopback port. Unless `env` gives DATABASE_URL, it gets a migrated database of its own, which `close` drops. */
 export async function startServer(env: Record<string, string> = {}, logStream?: { write(line: string): void }) {
-  const name = `pumpside_test_${randomUUID().slice(0, 8)}`;
+  const name = testDatabaseName();
   const databaseUrl = env.DATABASE_URL ?? (await prepareDatabase(name));
   const settings = readSettings({ DATABASE_URL: databaseUrl, DATABASE_POOL_SIZE: '4', PORT: '0', LOG_LEVEL: 'error', ...env });
   const db = connectDatabase(databaseUrl, settings.DATABASE_POOL_SIZE);
   const app = await buildServer({ db, settings }, logStream);
+  const working = new Set();
+  app.addHook('preHandler', async request => void (request.routeOptions.config.access && working.add(request)));
+  app.addHook('onSend', async request => void working.delete(request));
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
   return {
     app,
@@ -22,6 +29,8 @@ export async function startServer(env: Record<string, string> = {}, logStream?: 
     async close() {
       app.server.closeAllConnections();
       await app.close();
+      // A handler goes on after its connection is cut, and still needs the database.
+      await eventually(() => assert.equal(working.size, 0, 'The server is still working on a request.'));
       await db.$client.end();
       if (!env.DATABASE_URL) await dropDatabase(name);
     },

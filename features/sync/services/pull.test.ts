@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { execFileSync } from 'node:child_process';
 import { createDatabase, dropDatabase } from '@/dev/database';
 import { ACCOUNTS, CUSTOMERS } from '@/dev/sample/codes';
 import { eventually } from '@/test/eventually';
 import { useRig } from '@/test/rig/useRig';
-import { startServer } from '@/test/server/startServer';
+import { startServer, testDatabaseName } from '@/test/server/startServer';
 
 const rig = useRig();
 const addTill = () => rig.addTill({ scripted: true });
@@ -67,7 +66,7 @@ test('a server restored from a backup gets what it lacks, and the balances agree
   const till = await addTill();
   await chargeAccount(till, 'Car wash');
   await till.sync.syncNow();
-  const name = `pumpside_test_${randomUUID().slice(0, 8)}`;
+  const name = testDatabaseName();
   const DATABASE_URL = await createDatabase(name);
   execFileSync('psql', ['--quiet', DATABASE_URL], { input: execFileSync('pg_dump', [rig.server.databaseUrl]) });
   await chargeAccount(till, 'Jump leads');

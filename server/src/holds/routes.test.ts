@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { dayIn } from '@pumpside/domain/days';
+import { MIDDAY_ZONE } from '@/test/middayZone';
 import { addAccount, addCoupon, addCustomer, addStation, addTill } from '@/test/server/builders';
 import { inspect, refused } from '@/test/server/inspect';
 import { lineOf, saleOf } from '@/test/server/records';
@@ -131,13 +132,11 @@ test('with 30 of 50 L used at 10:00 in Chicago, 20 L are left at 23:30 and 50 L 
 });
 
 test("availability takes off today's litres and every station's holds, by the account's own day", async () => {
-  // It is around noon in this zone, so the day cannot end during the test.
-  const offset = new Date().getUTCHours() - 12;
   const account = await addFleet({
     balance: 10_000,
     creditLimit: 5000,
     dailyVolumeLimit: 5000,
-    timeZone: `Etc/GMT${offset < 0 ? '' : '+'}${offset}`,
+    timeZone: MIDDAY_ZONE,
   });
   const today = dayIn(account.timeZone, new Date().toISOString());
   await here.till.push('sale', fill(3000, { account }));
