@@ -1,6 +1,8 @@
 import './hermesIntl';
 import { getIpAddressAsync, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 
+export { loadDateData as adoptLanguage } from './hermesIntl';
+
 export const pageOrigin: string | null = null;
 
 /** A phone runs one copy of an app, so the till is always free. */

@@ -1,3 +1,4 @@
+import type { Language } from '@/shared/locales/languages';
 import { CannotStart } from './CannotStart';
 import { keepOfflineCopy } from './offlineCopy';
 
@@ -5,6 +6,10 @@ import { keepOfflineCopy } from './offlineCopy';
 const HANDOVER_MS = 1000;
 
 export const pageOrigin: string | null = location.origin;
+
+export async function adoptLanguage(language: Language): Promise<void> {
+  document.documentElement.lang = language;
+}
 
 /** Only one tab can open the database. This one holds a lock for as long as it lives. */
 export async function claimTill(): Promise<void> {

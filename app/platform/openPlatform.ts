@@ -5,6 +5,7 @@ import { systemClock } from '@/shared/platform/Clock';
 import type { Log, Platform } from '@/shared/platform/Platform';
 import { documents } from './documents';
 import { discoveryHosts, pageOrigin } from './host';
+import { setLanguage } from './language';
 import { network } from './network';
 import { secrets } from './secrets';
 import { openSqlite } from './sqlite';
@@ -23,6 +24,7 @@ export async function openPlatform(): Promise<Platform> {
     network,
     discoveryHosts,
     documents,
+    setLanguage,
     log,
     suggestedServerUrl: process.env.EXPO_PUBLIC_SERVER_URL || pageOrigin,
   };

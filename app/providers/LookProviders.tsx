@@ -1,28 +1,24 @@
 import { useLocales } from 'expo-localization';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Appearance, Platform, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { setLanguage } from '@/app/platform/language';
 import type { Preferences } from '@/features/settings/repositories/storedPreferences';
-import { formatSettings } from '@/shared/locales/format';
-import { i18n, LANGUAGES } from '@/shared/locales/i18n';
+import { i18n } from '@/shared/locales/i18n';
 import { paperTheme } from '@/shared/theme/libraryThemes';
 import { dark, light } from '@/shared/theme/tokens';
 import { ThemeContext } from '@/shared/theme/useTheme';
 
-/** The chosen language, or else the first of the device's that we have. Figures follow the device's region for that language. */
+/** The till sets its language as it starts. This also covers a till that failed to start, and a device that changes language meanwhile. */
 function useLanguage(chosen: Preferences['language']): void {
-  const locales = useLocales();
-  const language = chosen ?? locales.flatMap(({ languageCode }) => LANGUAGES.filter(known => known === languageCode))[0] ?? 'en';
-  const locale = locales.find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
-  useLayoutEffect(() => {
-    if (i18n.language !== language) void i18n.changeLanguage(language);
-    formatSettings.setState({ locale });
-    if (Platform.OS === 'web') document.documentElement.lang = language;
-  }, [language, locale]);
+  const tags = useLocales()
+    .map(({ languageTag }) => languageTag)
+    .join();
+  useEffect(() => void setLanguage(chosen).catch(() => undefined), [chosen, tags]);
 }
 
 /** Language, theme and window: all that the kit needs, with or without a till. */

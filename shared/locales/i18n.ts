@@ -1,11 +1,6 @@
 import { createInstance, type ParseKeys } from 'i18next';
 import { en } from './en/texts';
 
-const resources = { en };
-
-export type Language = keyof typeof resources;
-export const LANGUAGES = Object.keys(resources) as Language[];
-
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
@@ -21,7 +16,14 @@ export type TextKey = { [Name in Namespace]: `${Name}:${ParseKeys<Name> & string
 export const i18n = createInstance();
 
 // Whoever puts text into a page or a printer command escapes it there.
-void i18n.init({ resources, lng: 'en', fallbackLng: 'en', defaultNS: 'common', initAsync: false, interpolation: { escapeValue: false } });
+void i18n.init({
+  resources: { en },
+  lng: 'en',
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
 
 export const translate = (key: TextKey): string => i18n.t(key as string, key);
 

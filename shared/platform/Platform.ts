@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import type { SqlConnection } from '@/shared/database/Database';
+import type { Language } from '@/shared/locales/languages';
 import type { Cancel, Clock } from './Clock';
 
 export interface SecretStore {
@@ -38,6 +39,8 @@ export interface Platform {
   /** The addresses on which discovery may look for a bridge. */
   discoveryHosts(): Promise<string[]>;
   documents: DocumentOutput;
+  /** Puts texts, numbers and dates into a language. Null follows the device. */
+  setLanguage(chosen: Language | null): Promise<void>;
   log: Log;
   /** Fills the server's address on a new till, where the platform knows it. */
   suggestedServerUrl: string | null;

@@ -55,6 +55,7 @@ export function nodeDevice({ clock = manualClock(new Date().toISOString()), disk
         share: async (file: object) => void device.shared.push(file),
       },
       log: { info: logAs('info'), warn: logAs('warn'), error: logAs('error') },
+      setLanguage: async () => undefined,
       suggestedServerUrl: null,
     }),
   };

@@ -1,5 +1,5 @@
 import { StoredValue } from '@/shared/database/StoredValue';
-import type { Language } from '@/shared/locales/i18n';
+import type { Language } from '@/shared/locales/languages';
 
 export interface Preferences {
   appearance: 'system' | 'light' | 'dark';

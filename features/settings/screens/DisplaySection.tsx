@@ -8,14 +8,14 @@ import { Labelled } from '@/shared/components/Labelled';
 import { Notice } from '@/shared/components/Notice';
 import { Page } from '@/shared/components/Page';
 import { Select } from '@/shared/components/Select';
-import { LANGUAGES } from '@/shared/locales/i18n';
+import { LANGUAGES, ownName } from '@/shared/locales/languages';
 import { usePreferences } from '../hooks/usePreferences';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 const IDLE_MINUTES = [1, 2, 5, 15, 60];
 
 export function DisplaySection(): ReactNode {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation('settings');
   const { appearance, language, idleMinutes, change } = usePreferences();
   const bound = useSession(({ device }) => device !== null);
   const supervisor = useHasRole('supervisor');
@@ -32,10 +32,7 @@ export function DisplaySection(): ReactNode {
         </Labelled>
         <Select
           label={t('display.language')}
-          options={[
-            { value: null, label: t('display.deviceLanguage') },
-            ...LANGUAGES.map(lng => ({ value: lng, label: t('common:languageName', { lng }) })),
-          ]}
+          options={[{ value: null, label: t('display.deviceLanguage') }, ...LANGUAGES.map(value => ({ value, label: ownName(value) }))]}
           value={language}
           onChange={value => change.run({ language: value })}
         />

@@ -7,13 +7,17 @@ import { DEFAULT_PREFERENCES, storedPreferences, type Preferences } from '../rep
 export class PreferenceService {
   readonly store = createStore<Preferences>(() => DEFAULT_PREFERENCES);
 
-  constructor(private readonly deps: Pick<Core, 'db'> & { operators: OperatorService }) {}
+  constructor(private readonly deps: Pick<Core, 'db' | 'log' | 'setLanguage'> & { operators: OperatorService }) {}
 
   async load(): Promise<void> {
-    this.store.setState(await this.deps.db.read(reader => storedPreferences.get(reader)));
+    const { db, log, setLanguage } = this.deps;
+    this.store.setState(await db.read(reader => storedPreferences.get(reader)));
+    // A receipt keeps the words that it was made with, and a fill can end before any screen is up. A till in English still sells.
+    await setLanguage(this.store.getState().language).catch((error: unknown) => log.warn('The language was not loaded', error));
   }
 
-  change(change: Partial<Preferences>): Promise<void> {
+  async change(change: Partial<Preferences>): Promise<void> {
+    if (change.language !== undefined) await this.deps.setLanguage(change.language);
     return this.deps.db.write(async tx => {
       if (change.idleMinutes !== undefined) this.deps.operators.require('supervisor');
       await storedPreferences.update(tx, stored => ({ ...stored, ...change }));

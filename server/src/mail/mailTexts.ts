@@ -1,8 +1,11 @@
 import { createInstance } from 'i18next';
+import de from './locales/de.json';
 import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
 
 /** Another language is a file of the same shape, listed here. */
-const LOCALES = { en };
+const LOCALES = { en, de, es, fr };
 
 type KeysOf<Texts> = {
   [Key in keyof Texts & string]: Texts[Key] extends string ? Key : `${Key}.${KeysOf<Texts[Key]>}`;

@@ -31,7 +31,7 @@ import staff from './staff.json';
 import station from './station.json';
 import sync from './sync.json';
 
-/** One namespace for each slice. Another language is a folder of the same shape, listed in `i18n.ts`. */
+/** One namespace for each slice. Each other language is one file of this shape, listed in `languages.ts`. */
 export const en = {
   api: { ...serverApi, ...loyaltyApi, ...manageApi, ...officeApi },
   accounts,
