@@ -43,7 +43,7 @@ test('Sign-in puts each error beside its field and sends nothing', async () => {
   await fill('Server address', 'http://pos.example.com');
   await tap('Sign in');
 
-  await see("The server's address must start with https://");
+  await see('The server’s address must start with https://');
   expect(screen.getAllByText('Fill this in')).toHaveLength(2);
   expect(till.internet.intercept).not.toHaveBeenCalled();
 });
@@ -106,7 +106,7 @@ test('a forgotten PIN is replaced at the lock with the password', async () => {
 test('a supervisor approves in place, and the cashier stays the operator', async () => {
   const till = await phone.open();
   const approver = till.operators.withRole('supervisor', async () => till.operators.require('supervisor'));
-  await see("Supervisor's PIN");
+  await see('Supervisor’s PIN');
   expect(screen.queryByRole('radio', { name: LOGINS.cashier.displayName })).toBeNull();
   await unlock(LOGINS.supervisor);
 

@@ -95,7 +95,7 @@ test('management: from an empty database to a synced fleet sale by an invited ca
   await test.step('whose driver gets the receipt by mail', async () => {
     await sales.openSale('Diesel');
     await press('Mail');
-    await fill({ "Customer's e-mail": 'driver@customers.example' });
+    await fill({ 'Customer’s e-mail': 'driver@customers.example' });
     await till.checkScreen('mail-receipt');
     await press('Send');
     expect((await mailbox.take('driver@customers.example')).text).toMatch(

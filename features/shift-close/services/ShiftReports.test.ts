@@ -135,7 +135,7 @@ test('a meter’s difference says when another till used the pump, also after a 
   const shift = await till.shiftReports.closeShift(0);
   expect(meterAt(shift, 1)).toMatchObject({ recorded: 1000, difference: 700, shared: true });
   expect(meterAt(shift, 2)).toMatchObject({ recorded: 1200, difference: 0, shared: false });
-  expect(rowsOn((await till.receipts.about(shift.id))[0])).toContain("Difference, with other tills' fills | 7.00 L");
+  expect(rowsOn((await till.receipts.about(shift.id))[0])).toContain('Difference, with other tills’ fills | 7.00 L');
 });
 
 test('a parked fill counts against the meter of the shift that pumped it, not of the one that sells it', async () => {

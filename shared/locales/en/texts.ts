@@ -1,8 +1,5 @@
-import loyaltyApi from './api/loyalty.json';
-import manageApi from './api/manage.json';
-import officeApi from './api/office.json';
-import serverApi from './api/server.json';
 import accounts from './accounts.json';
+import api from './api.json';
 import attention from './attention.json';
 import audit from './audit.json';
 import cart from './cart.json';
@@ -33,8 +30,8 @@ import sync from './sync.json';
 
 /** One namespace for each slice. Each other language is one file of this shape, listed in `languages.ts`. */
 export const en = {
-  api: { ...serverApi, ...loyaltyApi, ...manageApi, ...officeApi },
   accounts,
+  api,
   attention,
   audit,
   cart,
