@@ -1,7 +1,6 @@
 import { parseArgs } from 'node:util';
 import { newEmployeeIdSchema } from '@pumpside/domain/api/auth';
-import { emailSchema } from '@pumpside/domain/api/mail';
-import { nameSchema } from '@pumpside/domain/fields';
+import { emailSchema, nameSchema } from '@pumpside/domain/fields';
 import { z } from 'zod';
 import { audit } from './audit/audit';
 import { hashPassword } from './auth/passwords';
