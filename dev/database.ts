@@ -3,7 +3,7 @@ import { migrateDatabase } from '@pumpside/server/migrate';
 import { Client, escapeIdentifier } from 'pg';
 
 /** The PostgreSQL that development and tests use. They make their own databases beside the one that it names. */
-export const postgresUrl = (): string =>
+const postgresUrl = (): string =>
   process.env.DATABASE_URL || `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/postgres`;
 
 async function onPostgres(work: (client: Client) => Promise<unknown>): Promise<void> {

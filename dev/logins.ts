@@ -7,7 +7,6 @@ export interface Login {
   pin: string;
 }
 
-/** The sample station's staff. */
 export const LOGINS = {
   cashier: { employeeId: 'cashier', displayName: 'Sample Cashier', password: 'cashier-harbour-road', pin: '1111' },
   supervisor: { employeeId: 'supervisor', displayName: 'Sample Supervisor', password: 'supervisor-harbour-road', pin: '2222' },

@@ -80,7 +80,7 @@ export function paid(sale, method = 'cash', amount = outstanding(sale), accountU
   });
 }
 
-export const authorized = sale =>
+const authorized = sale =>
   reduceFuel(sale, { type: 'authorized', nozzleId: '2-1', authorization: { authorizationId: randomUUID(), authorizedAt: NOW, ...PLACE } });
 
 /** Authorizes a sale and finishes its fill. */

@@ -3,13 +3,13 @@ import { reducePayment } from '@pumpside/domain/sale/paymentEvents';
 import fc from 'fast-check';
 import { cartOf, coupon, customer, filled, fuel, goods, paid, rules } from './saleBuilders';
 
-export const SUPERVISOR = { id: 'supervisor', name: 'Supervisor' };
+const SUPERVISOR = { id: 'supervisor', name: 'Supervisor' };
 export const CLIENT_ACCOUNT = { accountId: 'client', method: 'clientAccount', plate: null, odometer: null, volume: 0, day: '2027-01-15' };
 
 export const writtenOff = (sale, kind = 'driveOff') =>
   reducePayment(sale, { type: 'writtenOff', writeOff: { kind, plate: null, note: '', approvedBy: SUPERVISOR } });
 
-export const refunded = sale =>
+const refunded = sale =>
   refundsDue(sale).reduce((rest, { id }) => reducePayment(rest, { type: 'refundGiven', refundId: id, approvalCode: 'R1' }), sale);
 
 export const leftUnclaimed = sale => reducePayment(sale, { type: 'refundLeftUnclaimed' });

@@ -1,4 +1,4 @@
-import type { Centilitres, Cents, Percent, UnitPrice } from './money';
+import type { Centilitres, Cents, UnitPrice } from './money';
 
 const DECIMAL = /^(?=.*\d)(\d{0,9})(?:[.,](\d*))?$/;
 
@@ -22,4 +22,3 @@ export function decimalText(value: number, places: number): string {
 export const parseCents = (text: string): Cents | null => parseDecimal(text, 2) as Cents | null;
 export const parseLitres = (text: string): Centilitres | null => parseDecimal(text, 2) as Centilitres | null;
 export const parseUnitPrice = (text: string): UnitPrice | null => parseDecimal(text, 3) as UnitPrice | null;
-export const parsePercent = (text: string): Percent | null => parseDecimal(text, 3) as Percent | null;

@@ -19,6 +19,5 @@ export const plateSchema = textSchema(20).min(1);
 /** A barcode, card code or coupon code. */
 export const codeSchema = textSchema(64).min(1);
 
-/** An ISO 8601 time in UTC. */
 export const instantSchema = z.iso.datetime();
 export type Instant = string;

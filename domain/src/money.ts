@@ -21,7 +21,6 @@ export const WHOLE_PERCENT = 100_000;
 export const percentSchema = z.int().min(0).max(WHOLE_PERCENT).brand<'Percent'>();
 export type Percent = z.infer<typeof percentSchema>;
 
-/** An amount that cannot be negative. */
 export const amountSchema = centsSchema.min(0);
 
 function whole(value: number): number {

@@ -6,7 +6,6 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {
   icon: IconName;
-  /** What a screen reader says. */
   label: string;
   /** `bar` is white, for the top bar, and `key` has a grey ground. */
   variant?: 'plain' | 'bar' | 'key';

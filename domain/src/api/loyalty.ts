@@ -26,4 +26,3 @@ export const holdReplySchema = z.object({ saleId: idSchema, expiresAt: instantSc
 
 /** `GET /accounts/:id/available`: what is left today once every station's holds are taken off. Credit is included. */
 export const availabilitySchema = z.object({ account: accountSchema, amount: centsSchema, volume: centilitresSchema.nullable() });
-export type Availability = z.infer<typeof availabilitySchema>;

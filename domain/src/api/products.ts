@@ -14,7 +14,7 @@ export const productNameSchema = z.object({ id: idSchema, name: nameSchema, kind
 export type ProductName = z.infer<typeof productNameSchema>;
 
 /** A product of any station, with the terms on which the caller's sells it. */
-export const managedProductSchema = productSchema.omit({ updatedAt: true }).extend({
+const managedProductSchema = productSchema.omit({ updatedAt: true }).extend({
   /** Null if this station has never sold it. */
   price: unitPriceSchema.nullable(),
   /** The station that alone may change the shared fields, or null if that is this one. */
@@ -26,7 +26,6 @@ export type ManagedProduct = z.infer<typeof managedProductSchema>;
 export const productEditSchema = productSchema
   .pick({ shortName: true, minimumAge: true, taxRate: true, active: true })
   .extend({ name: trimmedNameSchema, barcode: barcodeSchema.nullable() });
-export type ProductEdit = z.infer<typeof productEditSchema>;
 
 export const listProducts = endpoint({
   method: 'GET',
@@ -86,7 +85,7 @@ export const cancelPrice = endpoint({
   reply: doneSchema,
 });
 
-export const priceEntrySchema = z.object({
+const priceEntrySchema = z.object({
   id: z.int(),
   price: unitPriceSchema,
   from: instantSchema,

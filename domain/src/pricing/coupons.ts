@@ -4,7 +4,7 @@ import type { Coupon } from '../promotions';
 import { lineNet } from './lines';
 import type { CouponRejection, PricedLine, Totals } from './types';
 
-export const MAX_COUPONS = 2;
+const MAX_COUPONS = 2;
 const KIND_ORDER: readonly Coupon['kind'][] = ['productFree', 'percent', 'fixed'];
 
 const covers = (coupon: Coupon, line: PricedLine): boolean => coupon.productId === null || coupon.productId === line.productId;

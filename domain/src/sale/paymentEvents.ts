@@ -18,7 +18,6 @@ export type PaymentEvent =
 /** Change of 1,000.00 or more is a slip of the finger, or a barcode scanned into the field. */
 export const MAX_CHANGE = 99_999;
 
-/** Moves money to or from a sale. */
 export function reducePayment(sale: Sale, event: PaymentEvent): Sale {
   switch (event.type) {
     case 'cardStarted':

@@ -8,7 +8,6 @@ import { formatSettings, formatWith } from '@/shared/locales/format';
 import { useTheme } from '@/shared/theme/useTheme';
 
 export interface DateInputProps {
-  /** What a screen reader says. */
   label: string;
   mode: 'date' | 'time';
   /** 2027-01-15 or 06:00. In a browser it is empty while half typed. */

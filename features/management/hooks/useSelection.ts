@@ -10,7 +10,6 @@ export interface Selection<Key> {
   replace(key: Key | null): void;
 }
 
-/** Which record of a list is open. */
 export function useSelection<Key = string>(): Selection<Key> {
   const [current, replace] = useState<Key | null>(null);
   return { current, open: key => void (dequal(key, current) || leaveEdits(() => replace(key))), replace };

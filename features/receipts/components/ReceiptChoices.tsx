@@ -10,7 +10,6 @@ interface Props {
   onChoose(id: number): void;
 }
 
-/** Draws nothing when there is no choice. */
 export function ReceiptChoices({ receipts, chosenId, onChoose }: Props): ReactNode {
   const { t } = useTranslation('receipts');
   const format = useFormat();

@@ -4,7 +4,6 @@ import { Button } from '@/shared/components/Button';
 import { useHandOut } from '../hooks/usePrinting';
 import type { StoredReceipt } from '../repositories/ReceiptRepository';
 
-/** Print and Share, for a row. */
 export function HandOutButtons({ stored }: { stored: StoredReceipt | null | undefined }): ReactNode {
   const { t } = useTranslation('receipts');
   const { print, share, atPrinter } = useHandOut(stored);

@@ -22,7 +22,6 @@ export interface SaleDetails {
   returnable: ReturnableLine[];
 }
 
-/** Reads the sales that this till has made. */
 export class SaleHistory {
   constructor(private readonly deps: Pick<Core, 'db'> & { shifts: ShiftService }) {}
 

@@ -3,7 +3,6 @@ import type { OperatorService } from '@/features/sign-in/services/OperatorServic
 import type { Core } from '@/shared/platform/Core';
 import { DEFAULT_PREFERENCES, storedPreferences, type Preferences } from '../repositories/storedPreferences';
 
-/** This device's own settings. */
 export class PreferenceService {
   readonly store = createStore<Preferences>(() => DEFAULT_PREFERENCES);
 

@@ -15,7 +15,6 @@ export type NewOutboxItem = OutboxRecord & {
   spending?: Spending;
 };
 
-/** The till's queue of records for the server. */
 export class Outbox {
   /** Changes whenever an item is queued or changes its state. */
   readonly store = createStore<OutboxCounts>(() => ({ pending: 0, failed: 0 }));
