@@ -1,8 +1,9 @@
 import { LOGINS } from '../../dev/logins';
 import { expect, test } from './fixtures';
+import { controls } from './screens/controls';
 import { tillOn } from './support/tillOn';
 
-const button = (page, name: string) => page.getByRole('button', { name, exact: true });
+const button = (page, name: string) => controls(page).button(name);
 const heading = (page, name: string) => page.getByRole('heading', { name, exact: true });
 
 test('acceptance 1: a PIN and a float of 100 open a shift with an empty cart', async ({ freshTill: till, page, server }) => {

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
+import { controls } from './controls';
 
 /** The Controller, Pump set-up, and Meter totals sections, in Settings or in the first-run guide. */
 export function controllerSettings(page: Page) {
-  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
-  const field = (label: string) => page.getByLabel(label, { exact: true });
+  const { button, field } = controls(page);
 
   return {
     button,

@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 import type { BrowserTill } from '../support/tillOn';
+import { controls } from './controls';
 
 /** Customer identify, Coupon scan, the customer's card and Account dispense, reached from the Sell tab. */
 export function loyaltyScreens(till: BrowserTill) {
   const { page } = till;
-  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+  const { button } = controls(page);
   const field = (name: string) => page.getByRole('textbox', { name });
 
   const screens = {

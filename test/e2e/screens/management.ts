@@ -1,14 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import type { BrowserTill } from '../support/tillOn';
+import { controls } from './controls';
 
 type Fields = Record<string, string>;
 
 /** The Settings sections for prices, products, rules, coupons, customers and imports. */
 export function managementScreens(till: BrowserTill) {
   const { page } = till;
-  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
-  const field = (name: string) => page.getByRole('textbox', { name, exact: true });
+  const { button, field, fill } = controls(page);
   const dialog = page.getByRole('dialog');
 
   const screens = {
@@ -24,9 +24,7 @@ export function managementScreens(till: BrowserTill) {
       await till.signIn('admin');
       await button('Manage without binding').click();
     },
-    async fill(fields: Fields) {
-      for (const [name, text] of Object.entries(fields)) await field(name).fill(text);
-    },
+    fill,
     /** Fills the open dialog, and waits for it to close. */
     async submit(fields: Fields, label = 'Save') {
       await screens.fill(fields);

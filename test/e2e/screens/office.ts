@@ -1,17 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 import { LOGINS } from '../../../dev/logins';
+import { controls } from './controls';
 
 /** The staff, station and report sections of Settings, and the screens for mailed codes. */
 export function office(page: Page) {
-  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
-  const field = (name: string) => page.getByRole('textbox', { name, exact: true });
+  const { button, fill } = controls(page);
 
   const screens = {
     button,
     press: (name: string | RegExp) => button(name).click(),
-    async fill(values: Record<string, string>) {
-      for (const [name, value] of Object.entries(values)) await field(name).fill(value);
-    },
+    fill,
     /** Opens the first section that needs the password, as the sample administrator. */
     async enter(section: string) {
       await page.getByRole('tab', { name: 'Settings' }).click();

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { controls } from './controls';
 
 /** The rows of a receipt or report, each as "label | value". */
 export const rowsIn = (part: Locator) =>
@@ -14,7 +15,7 @@ export const rowsIn = (part: Locator) =>
 /** The Sales tab, with its void and return. */
 export function salesTab(page: Page) {
   const main = page.getByRole('main');
-  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+  const { button } = controls(page);
   const rows = main.getByTestId('sale-row');
   const search = page.getByRole('searchbox', { name: 'Find a receipt number' });
   const reason = page.getByRole('textbox', { name: 'Reason' });

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { controls } from './controls';
 import { keyIn, paymentSheet } from './payment';
 
 type Fuel = { pump: number; grade?: '95' | '98' | 'Diesel' | (string & {}) };
@@ -7,7 +8,7 @@ type Preset = Fuel & { amount?: string; litres?: string };
 /** The Sell tab, the same on a phone and on a tablet. */
 export function sellTab(page: Page) {
   const payment = paymentSheet(page);
-  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+  const { button } = controls(page);
   const pump = (pumpNo: number) => page.getByTestId(`pump-${pumpNo}`);
   const pumpSheet = (pumpNo: number) => page.getByRole('dialog', { name: `Pump ${pumpNo}`, exact: true });
   const cart = page.getByTestId('cart');

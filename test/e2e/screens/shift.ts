@@ -1,10 +1,11 @@
 import { expect, type Page } from '@playwright/test';
+import { controls } from './controls';
 import { rowsIn } from './sales';
 
 /** The Settings sections for cash, reports, the printer and the close, and the report that follows. */
 export function shiftScreens(page: Page) {
   const main = page.getByRole('main');
-  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+  const { button } = controls(page);
   const closeButton = button('Close with this count');
 
   const screens = {

@@ -1,12 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 import { LOGINS } from '../../../dev/logins';
+import { controls } from './controls';
 
 type Who = keyof typeof LOGINS | { employeeId?: string; password?: string; displayName?: string; pin?: string };
 const loginOf = (who: Who) => (typeof who === 'string' ? LOGINS[who] : who);
 
 /** Sign-in, binding, the PIN pad and Shift open. `who` is a role of the sample station, or someone's own details. */
 export function signInScreens(page: Page) {
-  const button = (name: string) => page.getByRole('button', { name, exact: true });
+  const { button } = controls(page);
 
   async function typePin(prompt, who: Who) {
     const { displayName, pin } = loginOf(who);
