@@ -3,6 +3,7 @@ import { accountSchema, customerSchema, nozzleMappingSchema, productSchema, stat
 import { instantSchema, textSchema } from '../fields';
 import { couponSchema, discountRuleSchema } from '../promotions';
 import { employeeSchema } from '../staff';
+import { pushReplySchema } from './outbox';
 
 export const pullQuerySchema = z.object({
   /** The `nextSince` of the last finished pull. Without it everything is sent. */
@@ -34,6 +35,8 @@ export const cataloguePageSchema = z.object({
   total: z.int(),
   /** How many of this till's items the server has, accepted or disputed. Fewer than the till has had answered means a restored backup. */
   itemsReceived: z.int(),
+  /** This till's refused items that have been accepted since, each with the reply that it would now get. */
+  disputesEnded: z.array(pushReplySchema),
   /** Changes when the database is restored from a backup, after which `since` and revisions mean nothing. */
   epoch: z.string(),
   serverTime: instantSchema,

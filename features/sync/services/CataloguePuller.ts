@@ -58,6 +58,7 @@ export class CataloguePuller {
     const { discountRules, products, coupons, accounts, customers, nextPage, epoch } = page;
     const done = [discountRules, products, coupons, accounts, customers].reduce((sum, records) => sum + records.length, cursor.stored);
 
+    await this.endDisputes(tx, page.disputesEnded);
     if (cursor.page === null) await OwnSpendingRepository.notePullBegan(tx);
     await stationCache.storePage(tx, page);
     await OwnSpendingRepository.dropIncluded(tx);
@@ -72,6 +73,15 @@ export class CataloguePuller {
     }
     await stationCache.publish(tx);
     return { done, total: Math.max(done, page.total), finishedAt: nextPage === null ? page.serverTime : null };
+  }
+
+  /** An administrator can accept a refused item. Pulled balances then include it, so the till must stop laying it over them. */
+  private async endDisputes(tx: Transaction, replies: CataloguePage['disputesEnded']): Promise<void> {
+    if (replies.length === 0) return;
+    const ids = replies.map(({ id }) => id);
+    await OutboxRepository.markSynced(tx, ids);
+    await OwnSpendingRepository.confirm(tx, replies);
+    await this.deps.outbox.recount(tx);
   }
 
   /** The server has gone back to a backup: send it what it lacks, then take all of its records again. */

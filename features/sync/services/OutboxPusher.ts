@@ -20,8 +20,12 @@ const isRefusal = ({ status }: ApiError): boolean => status === 409 || status ==
 export class OutboxPusher {
   /** When each item that the server turned down may go again. */
   private readonly restingUntil = new Map<string, number>();
+  private revokedKey: string | null = null;
 
-  constructor(private readonly deps: Pick<Core, 'db' | 'api' | 'clock'> & { outbox: Outbox }) {}
+  constructor(private readonly deps: Pick<Core, 'db' | 'api' | 'clock'> & { outbox: Outbox }) {
+    const { api } = deps;
+    api.events.on('deviceRevoked', () => (this.revokedKey = api.access.getState().deviceKey));
+  }
 
   /** Milliseconds until a resting item is due. */
   nextDueIn(): number {
@@ -53,7 +57,7 @@ export class OutboxPusher {
       for (const queued of batch) {
         if (queued.item.dependsOn !== null) {
           await this.record(answers.splice(0));
-          if (await this.isHeldBack(queued.item, queued.item.dependsOn)) continue;
+          if (await this.isHeldBack(queued.item)) continue;
         }
         answers.push(await this.send(queued));
       }
@@ -62,9 +66,15 @@ export class OutboxPusher {
     }
   }
 
-  private async isHeldBack(item: OutboxItem, dependsOn: string): Promise<boolean> {
-    const earlier = await this.deps.db.read(reader => OutboxRepository.find(reader, dependsOn));
-    return earlier !== null && earlier.state !== 'synced' && !(earlier.onServer && endsDispute(item));
+  private async isHeldBack(item: OutboxItem): Promise<boolean> {
+    const { db, api } = this.deps;
+    const { dependsOn } = item;
+    const earlier = dependsOn === null ? null : await db.read(reader => OutboxRepository.find(reader, dependsOn));
+    if (earlier === null || earlier.state === 'synced') return false;
+    if (!earlier.onServer) return true;
+    // Every item of a revoked till is refused, so one that waited for another would never be handed in.
+    if (api.access.getState().deviceKey === this.revokedKey) return false;
+    return !endsDispute(item) || this.isHeldBack(earlier.item);
   }
 
   private async send(queued: QueuedItem): Promise<Answer> {

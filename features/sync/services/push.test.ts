@@ -1,5 +1,6 @@
-import { COUPONS, CUSTOMERS } from '@/dev/sample/codes';
+import { ACCOUNTS, COUPONS, CUSTOMERS } from '@/dev/sample/codes';
 import { eventually } from '@/test/eventually';
+import { dealWith, needingAttention } from '@/test/rig/office';
 import { useRig } from '@/test/rig/useRig';
 
 const rig = useRig();
@@ -110,6 +111,53 @@ test('voiding a refused sale ends its dispute and takes its points back', async 
   await till.sync.syncNow();
   expect(till.outbox.store.getState()).toEqual({ pending: 0, failed: 0 });
   expect((await till.lookups.customer(CUSTOMERS.basic.cardCode)).customer.pointsBalance).toBe(121);
+});
+
+test('a refused sale that an administrator accepts leaves the queue, and counts once on the till', async () => {
+  const { till } = await refusedSale();
+  await dealWith(rig.server, (await needingAttention(rig.server))[0]);
+  await till.sync.syncNow();
+  expect((await till.lookups.cached(CUSTOMERS.basic.id)).customer.pointsBalance).toBe(122);
+  expect(till.outbox.store.getState()).toEqual({ pending: 0, failed: 0 });
+});
+
+describe('a till that is revoked with a sale on account and its correction still queued', () => {
+  const balance = async () => (await rig.server.query('select balance from account where id = $1', ACCOUNTS.client.id))[0].balance;
+
+  async function revokedWith(correct) {
+    const till = await rig.addTill({ scripted: true, as: 'supervisor' });
+    till.internet.set(false);
+    await till.addGoods('Jump leads');
+    const { id, lines } = await till.attach(CUSTOMERS.client.cardCode);
+    const vehicle = { plate: null, odometer: null };
+    await till.payment.pay(id, 2000, { method: 'account', accountId: ACCOUNTS.client.id, amount: 2000, vehicle });
+    await till.corrections[correct](id, { reason: 'Wrong size', picks: { [lines[0].id]: 100 }, returnsSeen: 0 });
+    await rig.server.query('update device set revoked_at = now()');
+    till.internet.set(true);
+    for (let tries = 0; tries < 6; tries += 1) await expect(till.sync.syncNow()).rejects.toThrow('revoked');
+    return till;
+  }
+
+  test('hands in both', async () => {
+    await revokedWith('returnGoods');
+    const disputes = (await needingAttention(rig.server)).reverse();
+    expect(disputes.map(({ details }) => details.entity)).toEqual(['sale', 'return']);
+    for (const dispute of disputes) await dealWith(rig.server, dispute);
+    expect(await balance()).toBe(10_000);
+  });
+
+  test.each(['returnGoods', 'voidSale'])('and bound again books both, whichever is accepted first (%s)', async correct => {
+    const till = await revokedWith(correct);
+    await till.signInAs('admin');
+    await till.session.bind({ deviceName: 'Till 1' });
+    await till.actAs('supervisor');
+    for (const { item, decided } of (await till.outboxReview.unsent(10)).reverse()) {
+      if (!decided) await till.outboxReview.acceptLoss(item.id, 'It happened');
+      await till.sync.syncNow();
+    }
+    expect(till.outbox.store.getState()).toEqual({ pending: 0, failed: 0 });
+    expect([await balance(), (await till.lookups.cached(CUSTOMERS.client.id)).accounts[0].balance]).toEqual([10_000, 10_000]);
+  });
 });
 
 test('items go in the order made, whatever the clock says', async () => {

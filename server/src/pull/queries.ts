@@ -69,7 +69,7 @@ export interface Scope {
   since: string;
 }
 
-type Head = Pick<CataloguePage, 'itemsReceived' | 'epoch'> &
+type Head = Pick<CataloguePage, 'itemsReceived' | 'disputesEnded' | 'epoch'> &
   Record<'station' | 'employees' | 'nozzles', string> & { serverTime: Date; counts: number[] | null };
 
 /** What every page carries and, if asked, how many records of each section have changed. */
@@ -80,6 +80,10 @@ export const readHead = statement<Scope & { counting: boolean }, Head>(
      (select ${JSON_ROWS} from (select ${selectList(fields.employeeFields)} from employee where station_id = $stationId order by display_name, id) as record) as employees,
      (select ${JSON_ROWS} from (select ${selectList(fields.nozzleFields)} from nozzle where station_id = $stationId order by pump_no, nozzle_no) as record) as nozzles,
      case when (select $counting::boolean) then array[${Object.values(SECTIONS).map(({ table, changed }) => `(select count(*)::int from ${table} where ${changed})`)}] end as counts,
+     to_json(array(
+       select json_build_object('id', item_id, 'customerRevision', customer_revision, 'accountRevision', account_revision)
+       from dispute, lateral (select * from received_item where id = item_id and payload_hash = dispute.payload_hash limit 1) as accepted
+       where dispute.station_id = $stationId and state <> 'open' and dispute.device_id = $deviceId and resolved_at >= $since)) as "disputesEnded",
      items_received as "itemsReceived", ${EPOCH} as epoch, now() as "serverTime"
    from device where id = $deviceId`
 );

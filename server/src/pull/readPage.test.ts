@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { cataloguePageSchema } from '@pumpside/domain/api/pull';
-import which from 'which';
 import { createDatabase, dropDatabase } from '@/dev/database';
 import { eventually } from '@/test/eventually';
 import { addAccount, addCoupon, addCustomer, addRule, addStation } from '@/test/server/builders';
@@ -126,9 +125,7 @@ test.each(['since=yesterday', 'since=0000-01-01T00:00:00Z', 'page=nonsense', 'li
   expect(await till.get(`/sync/catalogue?${query}`)).toMatchObject(refused(400, 'invalidRequest'));
 });
 
-const withClientTools = which.sync('pg_dump', { nothrow: true }) ? test : test.skip;
-
-withClientTools('a restored dump has a new epoch, tells a till what it lacks, and takes that again', async () => {
+test('a restored dump has a new epoch, tells a till what it lacks, and takes that again', async () => {
   const customer = await addCustomer(server);
   const [kept, lost] = [1, 2].map(() => till.item('sale', saleOf(till, { lines: [lineOf(station.goods)], customer })));
   await till.post('/sync/outbox', kept);
