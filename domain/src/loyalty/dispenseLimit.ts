@@ -27,22 +27,22 @@ export function dispenseLimit(bounds: DispenseBounds): DispenseLimit {
   );
 }
 
-/**
- * The most fuel that `funds` pay for on the terms of a sale that has only that fuel, or null if they cover any preset.
- * It rounds down and allows for the pump's rounding, so the charge never passes the funds, wherever the fill stops.
- */
-export function affordableVolume(sale: PricingTerms, funds: Cents): Centilitres | null {
+/** The most that a sale of only fuel can cost when it is preset to `volume`, wherever the fill stops and however the pump rounds. */
+export function highestCharge(sale: PricingTerms, volume: number): Cents {
   // A fill that stops early loses a coupon that has a minimum, and could then cost more than the full one.
   const coupons = sale.coupons.filter(({ minTotal }) => minTotal === 0);
-  const isCovered = (volume: number): boolean => {
-    const quantity = centilitres(volume);
-    const lines = sale.lines.map(line => ({
-      ...line,
-      quantity,
-      pumpAmount: cents(amountOf(quantity, line.unitPrice) + pumpTolerance(line.unitPrice)),
-    }));
-    return priceSale({ ...sale, lines, coupons }).total <= funds;
-  };
+  const quantity = centilitres(volume);
+  const lines = sale.lines.map(line => ({
+    ...line,
+    quantity,
+    pumpAmount: cents(amountOf(quantity, line.unitPrice) + pumpTolerance(line.unitPrice)),
+  }));
+  return priceSale({ ...sale, lines, coupons }).total;
+}
+
+/** The largest preset whose charge cannot pass `funds`, or null if they cover any. */
+export function affordableVolume(sale: PricingTerms, funds: Cents): Centilitres | null {
+  const isCovered = (volume: number): boolean => highestCharge(sale, volume) <= funds;
   if (isCovered(MAX_LINE_QUANTITY)) return null;
 
   let covered = 0;

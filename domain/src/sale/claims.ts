@@ -1,9 +1,10 @@
 import type { HoldRequest } from '../api/loyalty';
+import { highestCharge } from '../loyalty/dispenseLimit';
 import { cents } from '../money';
 import { spendingOf } from '../spending';
 import { isPayable, paymentStarted } from './cartEvents';
 import { isDispense } from './fuelEvents';
-import type { Sale } from './sale';
+import { fuelLineOf, type Sale } from './sale';
 
 export type Claims = Omit<HoldRequest, 'account'> & { account: Omit<NonNullable<HoldRequest['account']>, 'productIds'> | null };
 
@@ -13,7 +14,7 @@ export function claimsOf(sale: Sale): Claims | null {
   const couponCodes = sale.coupons.flatMap(({ code, singleUse }) =>
     singleUse && sale.appliedCoupons.some(applied => applied.code === code) ? code : []
   );
-  const amount = isDispense(sale) ? sale.total : cents(-(spendingOf(sale).account?.amount ?? 0));
+  const amount = isDispense(sale) ? highestCharge(sale, fuelLineOf(sale)?.quantity ?? 0) : cents(-(spendingOf(sale).account?.amount ?? 0));
   const account = use && { id: use.accountId, amount, volume: use.volume, day: use.day };
   return points > 0 || account || couponCodes.length > 0 ? { customerId, points, account, couponCodes } : null;
 }

@@ -1,4 +1,5 @@
-import { ACCOUNTS, CUSTOMERS } from '@/dev/sample/codes';
+import { decimalText } from '@pumpside/domain/decimal';
+import { ACCOUNTS, COUPONS, CUSTOMERS } from '@/dev/sample/codes';
 import { goOffline } from '@/test/rig/mishaps';
 import { useDailyLitres } from '@/test/rig/sampleChanges';
 import { useRig } from '@/test/rig/useRig';
@@ -51,6 +52,28 @@ test("the money available sets the preset at the customer's own price, and credi
   expect(await preview(till, client)).toEqual({ volume: 6027, setBy: 'affordable', total: 9998 });
 });
 
+test('fills at two stations together never cost more than the account has, however the pumps round', async () => {
+  const sister = await rig.addStation();
+  const [till, elsewhere] = [await rig.addTill({ scripted: true }), await sister.addTill({ scripted: true })];
+  const sales = [await authorize(till, client, { requested: 2000 }), await authorize(elsewhere, client)];
+  for (const [index, each] of [till, elsewhere].entries()) {
+    const { lines, total } = sales[index];
+    each.controller.finish(1, decimalText(lines[0].quantity, 2), { amount: decimalText(total + 2, 2) });
+    await each.untilPump(1, 'paid');
+    await each.sync.syncNow();
+  }
+  expect(await rig.server.query('select balance from account where id = $1', client.id)).toEqual([{ balance: 0 }]);
+});
+
+test('a fill holds what it would cost if it stopped too early for its coupon', async () => {
+  const till = await rig.addTill({ scripted: true });
+  await till.addGoods(...Array(4).fill('Breakdown kit'));
+  const { lines } = await till.addCoupon(COUPONS.belowMinimum);
+  await till.cart.change({ type: 'lineRemoved', lineId: lines[0].id });
+  expect((await authorize(till, fleet, { requested: 9000 })).total).toBe(14_331);
+  expect(await rig.server.query('select amount from hold')).toEqual([{ amount: 15_833 }]);
+});
+
 test('another product, or a vehicle that the account does not list, is refused', async () => {
   const till = await rig.addTill();
   await expect(authorize(till, courier, { nozzle: 1 })).rejects.toThrow('productNotAllowed');
@@ -71,4 +94,23 @@ test("the daily limit starts again at midnight in the account's time zone", asyn
   expect((await preview(till, courier)).volume).toBe(2000);
   till.clock.jumpTo('2040-01-16T00:00:00-06:00');
   expect((await preview(till, courier)).volume).toBe(5000);
+});
+
+test('a fill-up that is paid after midnight is held to the limit of the day that it was authorized on', async () => {
+  await rig.server.query(`update account set time_zone = 'America/Chicago' where id = $1`, courier.id);
+  const till = await rig.addTill({ scripted: true });
+  await goOffline(till);
+  till.clock.jumpTo('2040-01-15T23:58:00-06:00');
+  await authorize(till, courier, { requested: 3000 });
+  till.controller.finish(1);
+  const { id } = await till.fillUp({ pump: 2, nozzle: 3 });
+  till.controller.finish(2, '40.00');
+  await till.untilPump(2, 'toPay');
+
+  till.clock.jumpTo('2040-01-16T00:02:00-06:00');
+  till.cart.openFill(id);
+  await till.attach(CUSTOMERS.courier.cardCode);
+  expect(await till.payment.accountOffers(id)).toMatchObject([{ payable: 3518, limit: 'dailyLimitReached' }]);
+  const tender = { method: 'account', accountId: courier.id, amount: 7036, vehicle: { plate: 'VAN-207', odometer: null } };
+  await expect(till.payment.pay(id, 7036, tender)).rejects.toThrow('dailyLimitReached');
 });

@@ -99,7 +99,7 @@ export class PaymentService {
     const { db, saleBook, balances, guard } = this.deps;
     const sale = await db.read(async () => saleBook.require(saleId));
     const card = await db.read(async reader => (sale.customerId === null ? null : balances.card(reader, sale.customerId)));
-    const allowances = await Promise.all(card?.accounts.map(({ id }) => guard.allowance(id)) ?? []);
+    const allowances = await Promise.all(card?.accounts.map(({ id }) => guard.allowance(id, sale.fueling?.authorizedAt)) ?? []);
     return allowances.map(allowance => ({ ...allowance, ...accountShare(sale, allowance.account, allowance) }));
   }
 

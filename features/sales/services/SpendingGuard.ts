@@ -1,5 +1,6 @@
 import { availabilitySchema } from '@pumpside/domain/api/loyalty';
 import type { Account } from '@pumpside/domain/catalogue';
+import type { Instant } from '@pumpside/domain/fields';
 import { centilitres, cents, sumCents } from '@pumpside/domain/money';
 import type { Allowance } from '@pumpside/domain/sale/accountShare';
 import { claimsOf, isCommitted, type Claims } from '@pumpside/domain/sale/claims';
@@ -18,6 +19,13 @@ export interface AccountAllowance extends Allowance {
   online: boolean;
 }
 
+interface Occasion {
+  online: boolean;
+  /** The sale whose own claims are not taken off. */
+  saleId?: string;
+  authorizedAt?: Instant;
+}
+
 /** Keeps a sale from spending what another sale, at this till or any other, has already claimed. */
 export class SpendingGuard {
   constructor(private readonly deps: Pick<Core, 'db' | 'api'> & { saleBook: SaleBook; balances: CachedBalances; holds: Holds }) {}
@@ -33,22 +41,22 @@ export class SpendingGuard {
     );
   }
 
-  /** What an account can spend now. */
-  async allowance(accountId: string): Promise<AccountAllowance> {
+  /** What an account can spend now. Its litres are today's, or those of the day on which a fill was authorized. */
+  async allowance(accountId: string, authorizedAt?: Instant): Promise<AccountAllowance> {
     const { db, api, balances } = this.deps;
     const path = `/accounts/${encodeURIComponent(accountId)}/available`;
     const shared = await api
-      .request({ method: 'GET', path, reply: availabilitySchema, timeoutMs: api.counterTimeoutMs })
+      .request({ method: 'GET', path, query: { authorizedAt }, reply: availabilitySchema, timeoutMs: api.counterTimeoutMs })
       .catch((error: unknown) => {
         if (wentUnanswered(error)) return null;
         throw error;
       });
-    if (!shared) return db.read(reader => this.cachedAllowance(reader, accountId, null, false));
+    if (!shared) return db.read(reader => this.cachedAllowance(reader, accountId, { online: false, authorizedAt }));
 
     // The server knows of other tills' holds, and only this till knows of its own unsent sales.
     const own = await db.write(async tx => {
       await balances.remember(tx, { accounts: [shared.account] });
-      return this.cachedAllowance(tx, accountId, null, true);
+      return this.cachedAllowance(tx, accountId, { online: true, authorizedAt });
     });
     return {
       account: { ...own.account, blocked: shared.account.blocked },
@@ -71,12 +79,12 @@ export class SpendingGuard {
     );
   }
 
-  private otherClaims(saleId: string | null): Claims[] {
+  private otherClaims(saleId?: string): Claims[] {
     return this.deps.saleBook.open.flatMap(sale => (sale.id !== saleId && isCommitted(sale) ? (claimsOf(sale) ?? []) : []));
   }
 
-  private async cachedAllowance(reader: Reader, accountId: string, saleId: string | null, online: boolean): Promise<AccountAllowance> {
-    const account = (await this.deps.balances.account(reader, accountId)) ?? refuse('accountBlocked');
+  private async cachedAllowance(reader: Reader, accountId: string, { online, saleId, authorizedAt }: Occasion): Promise<AccountAllowance> {
+    const account = (await this.deps.balances.account(reader, accountId, authorizedAt)) ?? refuse('accountBlocked');
     const claimed = this.otherClaims(saleId).flatMap(claims => (claims.account?.id === accountId ? claims.account : []));
     const used = claimed.reduce<number>((sum, { day, volume }) => sum + (day === account.usageDay ? volume : 0), account.volumeUsed);
     return {
@@ -101,7 +109,8 @@ export class SpendingGuard {
       if (claims.points > points) refuse('notEnoughPoints', { points });
     }
     if (claims.account) {
-      const { account, amount, volume } = await this.cachedAllowance(reader, claims.account.id, sale.id, held);
+      const occasion = { online: held, saleId: sale.id, authorizedAt: sale.fueling?.authorizedAt };
+      const { account, amount, volume } = await this.cachedAllowance(reader, claims.account.id, occasion);
       if (account.blocked) refuse('accountBlocked');
       if (claims.account.amount > amount) refuse('notEnoughFunds');
       if (claims.account.volume > (volume ?? Infinity)) refuse('dailyLimitReached');

@@ -1,6 +1,7 @@
 import type { CustomerCard } from '@pumpside/domain/api/loyalty';
 import type { Account, Customer } from '@pumpside/domain/catalogue';
 import { dayIn } from '@pumpside/domain/days';
+import type { Instant } from '@pumpside/domain/fields';
 import { centilitres, cents } from '@pumpside/domain/money';
 import type { Coupon } from '@pumpside/domain/promotions';
 import type { Reader, Transaction } from '@/shared/database/Database';
@@ -20,10 +21,10 @@ export class CachedBalances {
     return this.cardOf(reader, await CacheRepository.customerByCode(reader, code));
   }
 
-  /** Its `usageDay` is today. */
-  async account(reader: Reader, id: string): Promise<Account | null> {
+  /** Its `usageDay` is today, or the day of `at`. */
+  async account(reader: Reader, id: string, at?: Instant): Promise<Account | null> {
     const account = await CacheRepository.account(reader, id);
-    return account && this.currentAccount(reader, account);
+    return account && this.currentAccount(reader, account, at);
   }
 
   async coupon(reader: Reader, code: string): Promise<Coupon | null> {
@@ -69,11 +70,11 @@ export class CachedBalances {
     };
   }
 
-  private async currentAccount(reader: Reader, account: Account): Promise<Account> {
-    const today = dayIn(account.timeZone, this.deps.clock.now());
-    const own = await OwnSpendingRepository.of(reader, 'account', account.id, today);
-    const used = (account.usageDay === today ? account.volumeUsed : 0) + own.volume;
-    return { ...account, balance: cents(account.balance + own.amount), usageDay: today, volumeUsed: centilitres(Math.max(0, used)) };
+  private async currentAccount(reader: Reader, account: Account, at: Instant = this.deps.clock.now()): Promise<Account> {
+    const day = dayIn(account.timeZone, at);
+    const own = await OwnSpendingRepository.of(reader, 'account', account.id, day);
+    const used = (account.usageDay === day ? account.volumeUsed : 0) + own.volume;
+    return { ...account, balance: cents(account.balance + own.amount), usageDay: day, volumeUsed: centilitres(Math.max(0, used)) };
   }
 
   private async currentCoupon(reader: Reader, coupon: Coupon): Promise<Coupon> {

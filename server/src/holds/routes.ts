@@ -1,6 +1,6 @@
 import { doneSchema } from '@pumpside/domain/api/auth';
 import { availabilitySchema, holdReplySchema, holdRequestSchema } from '@pumpside/domain/api/loyalty';
-import { idSchema, uuidSchema } from '@pumpside/domain/fields';
+import { idSchema, instantSchema, uuidSchema } from '@pumpside/domain/fields';
 import { centilitres, cents } from '@pumpside/domain/money';
 import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -9,7 +9,7 @@ import { transaction } from '../database/connect';
 import { tillOf } from '../http/access';
 import { notFound } from '../http/errors';
 import type { Routes } from '../http/routes';
-import { ACCOUNT_TODAY, accountFields } from '../pull/fields';
+import { accountFields } from '../pull/fields';
 import { placeHold } from './placeHold';
 import { fundsLeft, volumeLeft } from './queries';
 import { hold } from './schema';
@@ -49,17 +49,19 @@ export const holdRoutes: Routes = async (app, { db }) => {
     {
       config,
       schema: {
-        summary: 'What an account can still spend today',
+        summary: 'What an account can still spend today, or on the day of an authorization',
         params: z.object({ id: idSchema }),
+        querystring: z.object({ authorizedAt: instantSchema.optional() }),
         response: { 200: availabilitySchema },
       },
     },
     async request => {
+      const day = sql`(coalesce(${request.query.authorizedAt ?? null}::timestamptz, now()) at time zone account.time_zone)::date`;
       const [found] = await db
         .select({
           account: accountFields,
           amount: sql<number>`${sql.raw(fundsLeft('null'))}`,
-          volume: sql<number | null>`${sql.raw(volumeLeft('null', ACCOUNT_TODAY))}`,
+          volume: sql<number | null>`(select ${sql.raw(volumeLeft('null', 'asked.day'))} from (select ${day} as day) as asked)`,
         })
         .from(account)
         .where(eq(account.id, request.params.id));

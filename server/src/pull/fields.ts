@@ -53,7 +53,7 @@ export const productFields = {
 /** SQL for the centilitres that `account` has drawn on a day. */
 export const volumeUsedOn = (day: string): string =>
   `greatest((select volume from account_day where account_id = account.id and account_day.day = ${day}), 0)`;
-export const ACCOUNT_TODAY = '(now() at time zone account.time_zone)::date';
+const ACCOUNT_TODAY = '(now() at time zone account.time_zone)::date';
 
 export const accountFields = {
   id: account.id,
