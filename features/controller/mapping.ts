@@ -24,7 +24,7 @@ const productsOf = (nozzles: NozzleMapping[]): MappingEdits => Object.fromEntrie
 export function busyNozzleIds(pumps: Readonly<Record<number, PumpView>>): string[] {
   return Object.values(pumps).flatMap(({ pumpNo, fill, deliveries }) => [
     ...(fill ? [nozzleIdOf(pumpNo, fill.nozzleNo)] : []),
-    ...deliveries.map(({ delivery }) => idOf(delivery)),
+    ...deliveries.flatMap(({ delivery }) => (delivery.volume > 0 ? idOf(delivery) : [])),
   ]);
 }
 

@@ -1,5 +1,5 @@
 import type { PumpTile, TileStatus } from '@pumpside/domain/forecourt/tile';
-import { START_TIMEOUT_MS, type HeldDelivery } from '@pumpside/domain/link/controller';
+import { isUnpaidFill, START_TIMEOUT_MS, type HeldDelivery } from '@pumpside/domain/link/controller';
 import { lineValue } from '@pumpside/domain/pricing/lines';
 import { netPaid, outstanding, refundsDue, sumOf } from '@pumpside/domain/sale/balance';
 import { isDispense } from '@pumpside/domain/sale/fuelEvents';
@@ -36,13 +36,14 @@ interface Words {
   format: Format;
 }
 
-export const unpaidElsewhere = ({ elsewhere }: PumpTile): HeldDelivery[] =>
-  elsewhere.filter(({ origin, delivery }) => origin === 'fillUp' && delivery.volume > 0);
+/** Other tills' unpaid fills, and any fill of a till that does not answer, which may never record it. */
+export const claimable = ({ elsewhere }: PumpTile): HeldDelivery[] =>
+  elsewhere.filter(held => isUnpaidFill(held) || (held.delivery.volume > 0 && !held.owner?.connected));
 
 /** How many fills wait on the pump besides the one that its tile shows. */
 export function stackedBehind(tile: PumpTile): number {
   const showsAnothersFill = tile.status === 'toPay' && !tile.sale;
-  return tile.sales.filter(({ id }) => id !== tile.sale?.id).length + unpaidElsewhere(tile).length - Number(showsAnothersFill);
+  return tile.sales.filter(({ id }) => id !== tile.sale?.id).length + claimable(tile).length - Number(showsAnothersFill);
 }
 
 function presetOf(line: SaleLine | undefined, { t, format }: Words): string | undefined {
@@ -97,7 +98,7 @@ export function tileFace(tile: PumpTile, now: string, words: Words): TileFace {
   if (live) return liveFace(tile, live, now, words);
   if (sale) return saleFace(sale, words);
   if (status === 'unreachable' || status === 'offline' || status === 'lifted') return { detail: t(`tile.${status}`) };
-  const [held] = unpaidElsewhere(tile);
+  const held = tile.elsewhere.find(isUnpaidFill);
   return held
     ? { figure: format.amount(held.delivery.amount), detail: `${format.litres(held.delivery.volume)} · ${held.owner?.name}` }
     : {};

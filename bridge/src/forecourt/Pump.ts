@@ -1,5 +1,5 @@
 import type { MeterReading } from '@pumpside/domain/delivery';
-import { MAX_UNPAID_FILLS, START_TIMEOUT_MS, type Withdrawal } from '@pumpside/domain/link/controller';
+import { isUnpaidFill, MAX_UNPAID_FILLS, START_TIMEOUT_MS, type Withdrawal } from '@pumpside/domain/link/controller';
 import { Mutex } from 'async-mutex';
 import type { Cancel } from '../Clock';
 import type { Context } from '../Context';
@@ -125,7 +125,7 @@ export class Pump {
     const { book, pumpNo } = this;
     const { driver } = this.context;
     const { state } = driver.status(pumpNo);
-    const unpaid = book.held.filter(({ origin, delivery }) => origin === 'fillUp' && delivery.volume > 0);
+    const unpaid = book.held.filter(isUnpaidFill);
     if (state === 'offline') throw new Refused('pumpOffline');
     if (!driver.nozzles().some(nozzle => nozzle.pumpNo === pumpNo && nozzle.nozzleNo === nozzleNo)) throw new Refused('unknownNozzle');
     if (book.fill?.error && book.fill.ending !== 'released') throw new Refused('pumpInError');

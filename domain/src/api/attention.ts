@@ -4,7 +4,7 @@ import { apiErrorSchema, doneSchema } from './auth';
 import { endpoint, pageOf, pageQuerySchema } from './endpoint';
 import { flagKindSchema } from './outbox';
 
-const attentionKindSchema = z.enum(['dispute', 'driveOff', 'review', 'silentTill', ...flagKindSchema.options]);
+const attentionKindSchema = z.enum(['dispute', 'driveOff', 'review', 'recordedTwice', 'silentTill', ...flagKindSchema.options]);
 export type AttentionKind = z.infer<typeof attentionKindSchema>;
 
 const attentionItemSchema = z.object({

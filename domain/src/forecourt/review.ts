@@ -8,11 +8,11 @@ import { actorSchema } from '../staff';
 export const reviewItemSchema = z.object({
   id: uuidSchema,
   shiftId: uuidSchema.nullable(),
-  reason: z.enum(['unowned', 'afterRelease', 'parked', 'figuresDisagree']),
+  reason: z.enum(['unowned', 'afterRelease', 'parked', 'figuresDisagree', 'typedIn', 'prepaidElsewhere', 'neverConfirmed']),
   delivery: deliverySchema,
   productId: idSchema.nullable(),
   saleId: uuidSchema.nullable(),
-  /** The litres that are already recorded: all of them when figures disagree, or those typed at a release. */
+  /** The litres that are already in a sale: all of them if the item has a `saleId`, or those that a supervisor typed. */
   volumeRecorded: centilitresSchema,
   raisedAt: instantSchema,
   resolution: z.object({ saleId: uuidSchema.nullable(), note: noteSchema, by: actorSchema, at: instantSchema }).nullable(),

@@ -1,4 +1,4 @@
-import { MAX_UNPAID_FILLS, type HeldDelivery, type PumpView } from '../link/controller';
+import { isUnpaidFill, MAX_UNPAID_FILLS, type HeldDelivery, type PumpView } from '../link/controller';
 import type { Centilitres, Cents } from '../money';
 import type { Sale } from '../sale/sale';
 import type { NozzleRun } from './nozzle';
@@ -36,6 +36,10 @@ interface Sources {
 }
 
 type Headline = Pick<PumpTile, 'status'> & Partial<Pick<PumpTile, 'sale' | 'nozzleNo' | 'live'>>;
+
+/** A fill that was running when the link went down would otherwise wait for ever, and keep its shift open. */
+export const needsRelease = (state: TileStatus | NozzleRun['state'], connected: boolean): boolean =>
+  state === 'error' || (state === 'fueling' && !connected);
 
 /** Lays this till's own records over the bridge's view of a pump. */
 export function pumpTile(given: Sources): PumpTile {
@@ -78,7 +82,7 @@ function atRest({ connected, pump, sales, settled }: Sources, elsewhere: HeldDel
   if (sales[0]) return { status: sales[0].settlement === 'due' ? 'toPay' : 'refund', sale: sales[0] };
   if (!connected) return { status: 'unreachable' };
   if (pump?.online && pump.liftedNozzleNo) return { status: 'lifted', nozzleNo: pump.liftedNozzleNo };
-  const unpaid = elsewhere.find(({ origin, delivery }) => origin === 'fillUp' && delivery.volume > 0);
+  const unpaid = elsewhere.find(isUnpaidFill);
   if (unpaid) return { status: 'toPay', nozzleNo: unpaid.delivery.nozzleNo };
   if (!pump?.online) return { status: 'offline' };
   return settled ? { status: 'paid', sale: settled } : { status: 'idle' };
@@ -88,5 +92,5 @@ function obstacleOf({ connected, pump, run }: Sources): PumpTile['obstacle'] {
   if (!connected) return 'unreachable';
   if (!pump?.online) return 'pumpOffline';
   if (run || pump.fill) return 'pumpBusy';
-  return pump.deliveries.filter(({ origin }) => origin === 'fillUp').length >= MAX_UNPAID_FILLS ? 'tooManyUnpaid' : null;
+  return pump.deliveries.filter(isUnpaidFill).length >= MAX_UNPAID_FILLS ? 'tooManyUnpaid' : null;
 }

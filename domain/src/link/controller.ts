@@ -57,6 +57,8 @@ export type Owner = z.infer<typeof ownerSchema>;
 export const heldDeliverySchema = z.object({ delivery: deliverySchema, origin: originSchema, owner: ownerSchema.nullable() });
 export type HeldDelivery = z.infer<typeof heldDeliverySchema>;
 
+export const isUnpaidFill = ({ origin, delivery }: Omit<HeldDelivery, 'owner'>): boolean => origin === 'fillUp' && delivery.volume > 0;
+
 /** A pump as every till sees it. */
 export const pumpViewSchema = z.object({
   pumpNo: pumpNoSchema,

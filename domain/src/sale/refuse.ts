@@ -19,6 +19,7 @@ export type SellingRefusal =
   | 'hasGoods'
   | 'invalidAmount'
   | 'invalidPreset'
+  | 'moreThanPumped'
   | 'noCardPending'
   | 'noCustomer'
   | 'noRefundDue'

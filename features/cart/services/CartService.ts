@@ -31,8 +31,11 @@ export class CartService {
     this.show();
   }
 
+  /** Goods that come back from a pump make a second draft, which waits until the one on the screen is done. */
   get draft(): Sale | undefined {
-    return this.deps.saleBook.open.find(sale => sale.state === 'draft');
+    const { sale, waiting } = this.store.getState();
+    const drafts = this.deps.saleBook.open.filter(({ state }) => state === 'draft');
+    return drafts.find(({ id }) => id === (waiting ?? sale)?.id) ?? drafts[0];
   }
 
   addProduct(product: Product): Promise<Sale> {

@@ -8,6 +8,6 @@ export function useReviews(): Pick<ReviewList, 'ringUp' | 'explain'> & { open: r
   return {
     open: useStore(reviews.store, ({ open }) => open),
     ringUp: itemId => reviews.ringUp(itemId),
-    explain: (itemId, note) => operators.withRole('supervisor', () => reviews.explain(itemId, note)),
+    explain: (...closing) => operators.withRole('supervisor', () => reviews.explain(...closing)),
   };
 }

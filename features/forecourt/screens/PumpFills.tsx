@@ -1,4 +1,4 @@
-import type { PumpTile } from '@pumpside/domain/forecourt/tile';
+import { needsRelease, type PumpTile } from '@pumpside/domain/forecourt/tile';
 import { isRefusal } from '@pumpside/domain/sale/refuse';
 import type { Sale } from '@pumpside/domain/sale/sale';
 import type { ReactNode } from 'react';
@@ -13,7 +13,7 @@ import { useNow } from '@/shared/hooks/useNow';
 import { FillCard } from '../components/FillCard';
 import { usePumpCommands } from '../hooks/usePumpCommands';
 import type { PumpGrade } from '../hooks/usePumps';
-import { saleFace, tileFace, unpaidElsewhere } from '../tileFace';
+import { claimable, saleFace, tileFace } from '../tileFace';
 
 /** What a way out has to ask before it is taken. */
 export type Question =
@@ -76,7 +76,7 @@ export function PumpFills({ tile, grades, onAsk, onDone }: Props): ReactNode {
       <Notice message={error ?? release.error} />
       {live && (
         <FillCard status={status} name={gradeOn(tile.nozzleNo)} {...tileFace(tile, now, { t, format })}>
-          {status === 'error' && (
+          {needsRelease(status, tile.obstacle !== 'unreachable') && (
             <Button icon="lock-open-variant-outline" label={t('release.action')} busy={release.busy} onPress={release.run} />
           )}
           {tile.sale?.state === 'awaitingFuel' && status !== 'fueling' && live.volume === 0 && unstarted(tile.sale)}
@@ -93,10 +93,10 @@ export function PumpFills({ tile, grades, onAsk, onDone }: Props): ReactNode {
           </FillCard>
         );
       })}
-      {unpaidElsewhere(tile).map(({ delivery: { id, nozzleNo, volume, amount }, owner }) => (
+      {claimable(tile).map(({ delivery: { id, nozzleNo, volume, amount }, origin, owner }) => (
         <FillCard
           key={id}
-          status="toPay"
+          status={origin === 'prepaid' ? 'paid' : 'toPay'}
           name={gradeOn(nozzleNo)}
           figure={format.amount(amount)}
           detail={t(owner?.connected ? 'takeOver.waitingAt' : 'takeOver.silent', { volume, till: owner?.name })}

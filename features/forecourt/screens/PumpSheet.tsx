@@ -12,7 +12,7 @@ import { TypedSaleDialog } from '../components/TypedSaleDialog';
 import { WriteOffDialog } from '../components/WriteOffDialog';
 import { usePumpCommands } from '../hooks/usePumpCommands';
 import { useGrades, usePumpTile } from '../hooks/usePumps';
-import { unpaidElsewhere } from '../tileFace';
+import { claimable } from '../tileFace';
 import { FuelOrderSheet } from './FuelOrderSheet';
 import { MoveDialog } from './MoveDialog';
 import { PumpFills, type Question } from './PumpFills';
@@ -24,7 +24,7 @@ interface Exits {
   onDone(sale?: Sale): void;
 }
 
-const isClear = (tile: PumpTile): boolean => !tile.obstacle && tile.sales.length + unpaidElsewhere(tile).length === 0;
+const isClear = (tile: PumpTile): boolean => !tile.obstacle && tile.sales.length + claimable(tile).length === 0;
 
 /** A clear pump opens on a new sale, and any other on what is going on there. */
 export function PumpSheet({ pumpNo, onPay, onDone }: Exits & { pumpNo: number }): ReactNode {
@@ -80,7 +80,9 @@ function PumpOverview({ tile, onNewSale, onDone }: Pick<Exits, 'onDone'> & { til
         {(obstacle === 'unreachable' || obstacle === 'pumpOffline') && (
           <>
             <Notice tone="warning" title={t(`obstacle.${obstacle}`)} message={t(`obstacleHelp.${obstacle}`)} />
-            <Button variant="outline" icon="pencil-outline" label={t('typed.action')} onPress={() => setQuestion({ kind: 'typeIn' })} />
+            {!live && (
+              <Button variant="outline" icon="pencil-outline" label={t('typed.action')} onPress={() => setQuestion({ kind: 'typeIn' })} />
+            )}
           </>
         )}
       </Sheet>

@@ -1,3 +1,4 @@
+import type { ReviewItem } from '@pumpside/domain/forecourt/review';
 import type { Sale } from '@pumpside/domain/sale/sale';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ export function ReviewSheet({ onDone }: { onDone(sale?: Sale): void }): ReactNod
   const { t } = useTranslation('forecourt');
   const format = useFormat();
   const reviews = useReviews();
-  const [explaining, setExplaining] = useState<string | null>(null);
+  const [explaining, setExplaining] = useState<Pick<ReviewItem, 'id' | 'volumeRecorded'> | null>(null);
   const ringUp = useAction((itemId: string) => reviews.ringUp(itemId).then(onDone));
   const stopExplaining = (): void => setExplaining(null);
 
@@ -34,14 +35,18 @@ export function ReviewSheet({ onDone }: { onDone(sale?: Sale): void }): ReactNod
             <KeyValue label={format.dateTime(delivery.finishedAt)} value={t('tile.litresAt', delivery)} />
             <Text variant="small">{t(`review.reason.${reason}`, { recorded: volumeRecorded })}</Text>
             <Row>
-              <Button grow variant="outline" label={t('review.explain')} onPress={() => setExplaining(id)} />
+              <Button grow variant="outline" label={t('review.explain')} onPress={() => setExplaining({ id, volumeRecorded })} />
               {volumeRecorded === 0 && <Button grow label={t('ringUp')} onPress={() => ringUp.run(id)} />}
             </Row>
           </Card>
         ))}
       </Sheet>
       {explaining !== null && (
-        <ExplainDialog onSubmit={note => reviews.explain(explaining, note).then(stopExplaining)} onCancel={stopExplaining} />
+        <ExplainDialog
+          volumeRecorded={explaining.volumeRecorded}
+          onSubmit={(note, volumeSold) => reviews.explain(explaining.id, note, volumeSold).then(stopExplaining)}
+          onCancel={stopExplaining}
+        />
       )}
     </>
   );

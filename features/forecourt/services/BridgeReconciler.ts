@@ -71,9 +71,10 @@ export class BridgeReconciler {
     if (fill?.state === 'error' && (await db.read(reader => nozzleBook.find(reader, fill.authorizationId)))?.released) {
       await controller.release(nozzleIdOf(pumpNo, fill.nozzleNo), fill.authorizationId);
     }
+    const { device, revoked } = session.store.getState();
     for (const { delivery, owner } of deliveries) {
-      if (owner === null && shifts.store.getState().shift) await controller.claim(delivery.id, { override: false });
-      else if (owner && owner.id === session.store.getState().device?.id) await this.settleIfFinal(delivery.id);
+      if (owner === null && shifts.store.getState().shift && !revoked) await controller.claim(delivery.id, { override: false });
+      else if (owner && owner.id === device?.id) await this.settleIfFinal(delivery.id);
     }
   }
 

@@ -1,5 +1,6 @@
 import type { Delivery } from '@pumpside/domain/delivery';
 import { reduceNozzle, startRun, type NozzleRun } from '@pumpside/domain/forecourt/nozzle';
+import type { ReviewItem } from '@pumpside/domain/forecourt/review';
 import type { HeldDelivery } from '@pumpside/domain/link/controller';
 import { centilitres } from '@pumpside/domain/money';
 import { pumpDisagrees } from '@pumpside/domain/pricing/lines';
@@ -12,6 +13,7 @@ import type { ShiftService } from '@/features/shifts/services/ShiftService';
 import type { StationCache } from '@/features/sync/services/StationCache';
 import type { Transaction } from '@/shared/database/Database';
 import type { Core } from '@/shared/platform/Core';
+import { TypedFuelRepository } from '../repositories/TypedFuelRepository';
 import type { NozzleBook } from './NozzleBook';
 import type { ReviewList } from './ReviewList';
 
@@ -43,23 +45,27 @@ export class FillRecorder {
 
   /** Completes a run's sale on what flowed, and returns the run for the caller to save. */
   async end(tx: Transaction, run: NozzleRun, outcome: Outcome): Promise<NozzleRun> {
-    const { saleBook, reviews, newId } = this.deps;
+    const { saleBook, newId } = this.deps;
     if (run.delivery) return run;
     const sale = saleBook.authorizedAs(run.authorizationId);
     const delivery = outcome && 'delivery' in outcome ? outcome.delivery : null;
 
-    if (run.closedOn === null && sale?.state === 'awaitingFuel') {
-      await this.saveFilled(tx, reduceFuel(sale, { type: 'finished', outcome, newId }));
-    } else if (delivery && (delivery.volume > 0 || run.closedOn)) {
-      await reviews.raise(tx, { reason: 'afterRelease', delivery, saleId: null, volumeRecorded: run.closedOn ?? centilitres(0) });
-    }
     const volume = outcome && 'volume' in outcome ? outcome.volume : centilitres(0);
+    if (run.closedOn === null && sale?.state === 'awaitingFuel') {
+      // A bridge that died while arming cannot tell this sale's fill from one that was pumped by hand afterwards.
+      const neverConfirmed = run.seq === 0 && run.state === 'error';
+      await this.saveFilled(tx, reduceFuel(sale, { type: 'finished', outcome, newId }), neverConfirmed);
+      // Once a nozzle is back in use, the controller has reported all that it ever will of the time before.
+      await (delivery ? TypedFuelRepository.take(tx, run, Infinity) : TypedFuelRepository.add(tx, run, volume));
+    } else if (delivery && (delivery.volume > 0 || run.closedOn)) {
+      await this.raiseUnsold(tx, 'afterRelease', delivery, run.closedOn ?? 0);
+    }
     return reduceNozzle(run, delivery ? { event: 'finished', delivery } : { event: 'closed', volume });
   }
 
   /** A fill-up from another till is money to collect. Anything else may have been paid already, so a supervisor looks at it. */
   private async adopt(tx: Transaction, delivery: Delivery, origin: HeldDelivery['origin']): Promise<NozzleRun> {
-    const { shifts, stationCache, terms, reviews, clock, newId } = this.deps;
+    const { shifts, stationCache, terms, clock, newId } = this.deps;
     const { shift } = shifts.store.getState();
     const opener = stationCache.store.getState().employees.find(({ id }) => id === shift?.employeeId);
     const now = clock.now();
@@ -70,18 +76,26 @@ export class FillRecorder {
         opener &&
         terms.saleForDelivery({ id: newId(), shiftId: shift.id, operator: actorOf(opener), createdAt: now }, delivery);
       if (sale) await this.saveFilled(tx, sale);
-      else await reviews.raise(tx, { reason: 'unowned', delivery, saleId: null, volumeRecorded: centilitres(0) });
+      else await this.raiseUnsold(tx, origin === 'prepaid' ? 'prepaidElsewhere' : 'unowned', delivery, 0);
     }
     const run = startRun({ authorizationId: delivery.id, pumpNo: delivery.pumpNo, nozzleNo: delivery.nozzleNo, authorizedAt: now });
     return reduceNozzle(run, { event: 'finished', delivery });
   }
 
-  private async saveFilled(tx: Transaction, sale: Sale): Promise<void> {
+  /** Litres that a supervisor typed in meanwhile are in a sale already, and must not count a second time. */
+  private async raiseUnsold(tx: Transaction, reason: ReviewItem['reason'], delivery: Delivery, closedOn: number): Promise<void> {
+    const typed = await TypedFuelRepository.take(tx, delivery, Math.max(closedOn, delivery.volume));
+    const volumeRecorded = centilitres(Math.max(closedOn, typed));
+    await this.deps.reviews.raise(tx, { reason: typed > closedOn ? 'typedIn' : reason, delivery, saleId: null, volumeRecorded });
+  }
+
+  private async saveFilled(tx: Transaction, sale: Sale, neverConfirmed: boolean = false): Promise<void> {
     await this.deps.saleBook.save(tx, sale);
     const line = fuelLineOf(sale);
     const delivery = sale.fueling?.delivery;
-    if (line && delivery && (pumpDisagrees(line) || delivery.nozzleNo !== sale.fueling?.nozzleNo)) {
-      await this.deps.reviews.raise(tx, { reason: 'figuresDisagree', delivery, saleId: sale.id, volumeRecorded: delivery.volume });
-    }
+    if (!line || !delivery) return;
+    const disagrees = pumpDisagrees(line) || delivery.nozzleNo !== sale.fueling?.nozzleNo;
+    const reason = neverConfirmed ? 'neverConfirmed' : disagrees && 'figuresDisagree';
+    if (reason) await this.deps.reviews.raise(tx, { reason, delivery, saleId: sale.id, volumeRecorded: delivery.volume });
   }
 }

@@ -1,7 +1,8 @@
 import { nozzleIdOf } from '@pumpside/domain/catalogue';
 import type { ReviewItem } from '@pumpside/domain/forecourt/review';
+import type { Centilitres } from '@pumpside/domain/money';
 import { refuse } from '@pumpside/domain/sale/refuse';
-import type { Sale } from '@pumpside/domain/sale/sale';
+import { MAX_LINE_QUANTITY, type Sale } from '@pumpside/domain/sale/sale';
 import { actorOf } from '@pumpside/domain/staff';
 import { createStore } from 'zustand/vanilla';
 import type { SaleBook } from '@/features/sales/services/SaleBook';
@@ -49,20 +50,24 @@ export class ReviewList {
     return db.write(async tx => {
       const item = this.require(itemId);
       if (item.volumeRecorded > 0) refuse('reviewPartlySold');
+      if (item.delivery.volume > MAX_LINE_QUANTITY) refuse('quantityTooHigh');
       const start = terms.newSale();
-      const sale = terms.saleForDelivery(start, item.delivery) ?? refuse('gradeUnavailable');
+      const sale = terms.saleForDelivery(start, item.delivery, item.productId) ?? refuse('gradeUnavailable');
       await this.save(tx, { ...item, resolution: { saleId: sale.id, note: '', by: start.operator, at: clock.now() } });
       return saleBook.save(tx, sale);
     });
   }
 
-  /** Closes an item with a supervisor's explanation. Its litres stay recorded in it. */
-  explain(itemId: string, note: string): Promise<void> {
+  /** Closes an item with a supervisor's explanation. Its litres stay recorded in it, less those that they say are in a sale. */
+  explain(itemId: string, note: string, volumeSold?: Centilitres): Promise<void> {
     const { db, operators, clock } = this.deps;
     return db.write(tx => {
       const by = actorOf(operators.require('supervisor'));
       if (note.trim() === '') refuse('noteNeeded');
-      return this.save(tx, { ...this.require(itemId), resolution: { saleId: null, note: note.trim(), by, at: clock.now() } });
+      const item = this.require(itemId);
+      const volumeRecorded = volumeSold ?? item.volumeRecorded;
+      if (volumeRecorded > Math.max(item.delivery.volume, item.volumeRecorded)) refuse('moreThanPumped', { volume: item.delivery.volume });
+      return this.save(tx, { ...item, volumeRecorded, resolution: { saleId: null, note: note.trim(), by, at: clock.now() } });
     });
   }
 

@@ -1,5 +1,6 @@
 import { nozzleIdOf } from '@pumpside/domain/catalogue';
 import { nothingFlowed, reduceNozzle, type NozzleRun } from '@pumpside/domain/forecourt/nozzle';
+import { needsRelease } from '@pumpside/domain/forecourt/tile';
 import type { Withdrawal } from '@pumpside/domain/link/controller';
 import { centilitres, type Centilitres } from '@pumpside/domain/money';
 import { reduceFuel, type Outcome } from '@pumpside/domain/sale/fuelEvents';
@@ -43,22 +44,23 @@ export class StalledFills {
   }
 
   /**
-   * Returns a pump in error to idle, settling its sale on the controller's final volume. If the controller cannot give one,
-   * this refuses with `readingNeeded` until the supervisor passes what the pump shows.
+   * Returns a pump in error, or one cut off in mid-fill, to idle, settling its sale on the controller's final volume.
+   * If the controller cannot give one, this refuses with `readingNeeded` until the supervisor passes what the pump shows.
    */
   async release(pumpNo: number, reading?: Centilitres): Promise<void> {
     const { db, controller, operators, nozzleBook, saleBook, recorder } = this.deps;
     const supervisor = actorOf(operators.require('supervisor'));
-    const own = nozzleBook.runs.find(run => run.pumpNo === pumpNo && run.state === 'error');
+    const stalled = ({ state }: Pick<NozzleRun, 'state'>): boolean => needsRelease(state, controller.store.getState().link === 'connected');
+    const own = nozzleBook.runs.find(run => run.pumpNo === pumpNo && stalled(run));
     const failed = own ?? controller.store.getState().pumps[pumpNo]?.fill;
-    if (failed?.state !== 'error') refuse('notInError');
+    if (!failed || !stalled(failed)) refuse('notInError');
 
     if (own) {
       const waiting = own.closedOn === null && saleBook.authorizedAs(own.authorizationId)?.state === 'awaitingFuel';
       const outcome = waiting ? await this.finalOutcome(own, supervisor, reading) : null;
       await db.write(async tx => {
         const run = nozzleBook.active(own.authorizationId);
-        if (run?.state === 'fueling') refuse('fuelStarted');
+        if (run && !stalled(run)) refuse('fuelStarted');
         if (run) await nozzleBook.save(tx, reduceNozzle(await recorder.end(tx, run, outcome), { event: 'released' }));
       });
     }

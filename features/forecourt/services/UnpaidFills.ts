@@ -11,6 +11,7 @@ import type { SaleTerms } from '@/features/sales/services/SaleTerms';
 import type { OperatorService } from '@/features/sign-in/services/OperatorService';
 import type { Cancel } from '@/shared/platform/Clock';
 import type { Core } from '@/shared/platform/Core';
+import { TypedFuelRepository } from '../repositories/TypedFuelRepository';
 import type { NozzleBook } from './NozzleBook';
 import type { ReviewList } from './ReviewList';
 
@@ -91,13 +92,17 @@ export class UnpaidFills {
   /** An unpaid fill from what the pump's display shows, for when the controller is dead. */
   typeIn({ nozzleId, volume, amount }: { nozzleId: string; volume: Centilitres; amount: Cents | null }): Promise<Sale> {
     const { db, operators, saleBook, terms, newId } = this.deps;
-    return db.write(tx => {
+    return db.write(async tx => {
       const typedBy = actorOf(operators.require('supervisor'));
       const { pumpNo, nozzleNo } = terms.gradeOn(nozzleId)?.nozzle ?? refuse('gradeUnavailable');
+      // What the display shows is then that sale's fuel, which a release records.
+      if (saleBook.open.some(sale => sale.state === 'awaitingFuel' && sale.fueling?.pumpNo === pumpNo))
+        refuse('pumpBusy', { pump: pumpNo });
       const start = terms.withFuel(terms.newSale(), nozzleId, { mode: 'volume', value: volume });
       const line = { ...(fuelLineOf(start) ?? refuse('gradeUnavailable')), pumpAmount: amount };
       if (pumpDisagrees(line)) refuse('readingDisagrees', { amount: line.amount });
       const fueling = { authorizationId: newId(), pumpNo, nozzleNo, authorizedAt: start.createdAt, delivery: null, typedBy };
+      await TypedFuelRepository.add(tx, fueling, volume);
       return saleBook.save(tx, saleForFuel(start, { line, rules: start.rules, fueling }));
     });
   }

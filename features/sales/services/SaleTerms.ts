@@ -46,14 +46,16 @@ export class SaleTerms {
     return this.current(reduceCart(sale, { type: 'lineAdded', line }));
   }
 
-  /** An unpaid sale at the pump's own price, or null if the nozzle has no grade. */
-  saleForDelivery(start: Parameters<typeof newSale>[0], delivery: Delivery): Sale | null {
+  /** An unpaid sale at the pump's own price, or null if its grade is unknown. Without `productId` it is the nozzle's. */
+  saleForDelivery(start: Parameters<typeof newSale>[0], delivery: Delivery, productId: string | null = null): Sale | null {
     const { id, pumpNo, nozzleNo, volume, amount, unitPrice } = delivery;
-    const grade = this.gradeOn(nozzleIdOf(pumpNo, nozzleNo));
-    if (!grade) return null;
+    const { fuels, rules } = this.deps.stationCache.store.getState();
+    const nozzleId = nozzleIdOf(pumpNo, nozzleNo);
+    const product = fuels.find(fuel => fuel.id === productId) ?? this.gradeOn(nozzleId)?.product;
+    if (!product) return null;
     return saleForFuel(start, {
-      line: { ...this.line(grade.product, volume), nozzleId: grade.nozzle.id, unitPrice, pumpAmount: amount },
-      rules: this.deps.stationCache.store.getState().rules,
+      line: { ...this.line(product, volume), nozzleId, unitPrice, pumpAmount: amount },
+      rules,
       fueling: { authorizationId: id, pumpNo, nozzleNo, authorizedAt: start.createdAt, delivery, typedBy: null },
     });
   }

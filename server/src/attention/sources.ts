@@ -32,6 +32,13 @@ export const attentionSources = (stationId: string): SQL => sql`
   from review_item where station_id = ${stationId}
 
   union all
+  select 'twice.' || review_item.id, 'recordedTwice', greatest(raised_at, sold.at), sold.device_id, sold.id, null, null,
+    null, null, '{}', null, null, null, null
+  from review_item,
+    lateral (select id, device_id, at from sale
+      where delivery_id = (record #>> '{delivery,id}')::uuid and sale.station_id = review_item.station_id and not voided limit 1) as sold
+  where station_id = ${stationId} and record #>> '{resolution,saleId}' is null and record -> 'volumeRecorded' < record #> '{delivery,volume}'
+  union all
   select concat_ws('.', 'till', id, extract(epoch from last_contact_at)::bigint), 'silentTill', last_contact_at, id, null, null, null,
     null, null, '{}', null, null, null, null
   from device where station_id = ${stationId} and revoked_at is null and last_contact_at < now() - ${silence}`;
