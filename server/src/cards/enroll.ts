@@ -6,15 +6,15 @@ import type { Transaction } from '../database/connect';
 import { violatedUnique } from '../database/errors';
 import { HttpError } from '../http/errors';
 
-export const phoneTaken = (): HttpError => new HttpError(409, 'phoneTaken', 'Another customer has this phone number.');
+export function explainTakenPhone(error: unknown): never {
+  throw violatedUnique(error) === 'customer_phone' ? new HttpError(409, 'phoneTaken', 'Another customer has this phone number.') : error;
+}
 
 /** Creates a customer with a random card code, unless there already is one with this id. */
 export async function enroll(tx: Transaction, author: Author, wanted: Omit<NewCustomer, 'cardCode'> & { id: string }): Promise<void> {
   // A retry can arrive while the first try is still running.
   await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${wanted.id}, 0))`);
   if ((await tx.$count(customer, eq(customer.id, wanted.id))) > 0) return;
-  await addCustomers(tx, [wanted]).catch((error: unknown) => {
-    throw violatedUnique(error) === 'customer_phone' ? phoneTaken() : error;
-  });
+  await addCustomers(tx, [wanted]).catch(explainTakenPhone);
   await audit(tx, author, 'customer.enrolled', wanted);
 }

@@ -2,9 +2,8 @@ import type { updateCustomer } from '@pumpside/domain/api/customers';
 import { eq } from 'drizzle-orm';
 import { audit } from '../audit/audit';
 import { changesBetween } from '../audit/changes';
-import { phoneTaken } from '../cards/enroll';
+import { explainTakenPhone } from '../cards/enroll';
 import type { Transaction } from '../database/connect';
-import { violatedUnique } from '../database/errors';
 import { updateVersioned } from '../database/updateVersioned';
 import { type BodyOf, type Manager } from '../management/records';
 import { contactColumns } from './addCustomers';
@@ -20,9 +19,7 @@ export async function editCustomer(
   const before = await readCustomer(tx, id);
   const { shared, details } = contactColumns(edit);
   const set = { ...shared, tier: edit.tier, blocked: edit.blocked };
-  await updateVersioned(tx, customer, { where: eq(customer.id, id), version, set }).catch((error: unknown) => {
-    throw violatedUnique(error) === 'customer_phone' ? phoneTaken() : error;
-  });
+  await updateVersioned(tx, customer, { where: eq(customer.id, id), version, set }).catch(explainTakenPhone);
   await tx.update(customerDetails).set(details).where(eq(customerDetails.customerId, id));
   await audit(tx, manager, 'customer.changed', { id, name: edit.name }, changesBetween(before, edit));
 }

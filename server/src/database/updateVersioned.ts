@@ -1,6 +1,6 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable, PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import { HttpError, notFound } from '../http/errors';
+import { editConflict, notFound } from '../http/errors';
 import type { Queryable } from './connect';
 
 /** Saves an edit only if the record is still at the version that its editor saw, and resolves with the saved row. */
@@ -16,5 +16,5 @@ export async function updateVersioned<Table extends PgTable & { version: PgColum
     .returning();
   if (saved) return saved;
   if ((await db.$count(table, where)) === 0) throw notFound();
-  throw new HttpError(409, 'editConflict', 'Someone else has changed this record. Open it again to see their change.');
+  throw editConflict();
 }

@@ -17,6 +17,9 @@ export class HttpError extends Error {
 
 export const notFound = (message: string = 'Not found'): HttpError => new HttpError(404, 'notFound', message);
 
+export const editConflict = (): HttpError =>
+  new HttpError(409, 'editConflict', 'Someone else has changed this record. Open it again to see their change.');
+
 export const tooManyRequests = (seconds: number): HttpError =>
   new HttpError(429, 'tooManyRequests', `Too many attempts. Try again in ${seconds} seconds.`, {
     seconds,

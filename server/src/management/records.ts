@@ -4,7 +4,7 @@ import type { Actor } from '@pumpside/domain/staff';
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Queryable } from '../database/connect';
-import { HttpError, notFound } from '../http/errors';
+import { editConflict, HttpError, notFound } from '../http/errors';
 import { station } from '../stations/schema';
 
 /** An administrator at work for their station. */
@@ -30,7 +30,7 @@ export async function stationOf(db: Queryable, { stationId }: Manager): Promise<
 
 /** Call it on a record that is locked. */
 export function checkVersion(record: { version: number }, seen: number): void {
-  if (record.version !== seen) throw new HttpError(409, 'editConflict', 'Someone else has changed this record.');
+  if (record.version !== seen) throw editConflict();
 }
 
 /** The name of the station that owns a record, or null if it is the manager's own. */
