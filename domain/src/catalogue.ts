@@ -47,14 +47,20 @@ export function priceAt(product: Pick<Product, 'price' | 'priceChanges'>, now: s
 
 export const pumpNoSchema = z.int().min(1).max(120);
 export const nozzleNoSchema = z.int().min(1).max(6);
+export const placeSchema = z.object({ pumpNo: pumpNoSchema, nozzleNo: nozzleNoSchema });
+export type NozzlePlace = z.infer<typeof placeSchema>;
 
 /** A nozzle's id is its place, so the till, the bridge and the server agree on it without asking each other. */
 export const nozzleIdOf = (pumpNo: number, nozzleNo: number): string => `${pumpNo}-${nozzleNo}`;
 
-export function placeOf(nozzleId: string): { pumpNo: number; nozzleNo: number } {
-  const [pumpNo = 0, nozzleNo = 0] = nozzleId.split('-').map(Number);
-  return { pumpNo, nozzleNo };
+export const idOfPlace = ({ pumpNo, nozzleNo }: NozzlePlace): string => nozzleIdOf(pumpNo, nozzleNo);
+
+export function placeOf(nozzleId: string): NozzlePlace {
+  const [pumpNo, nozzleNo] = nozzleId.split('-').map(Number);
+  return placeSchema.parse({ pumpNo, nozzleNo });
 }
+
+export const byPlace = (a: NozzlePlace, b: NozzlePlace): number => a.pumpNo - b.pumpNo || a.nozzleNo - b.nozzleNo;
 
 export const nozzleMappingSchema = z.object({ id: idSchema, pumpNo: pumpNoSchema, nozzleNo: nozzleNoSchema, productId: idSchema });
 export type NozzleMapping = z.infer<typeof nozzleMappingSchema>;

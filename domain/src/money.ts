@@ -40,6 +40,8 @@ export function sumCents(amounts: readonly number[]): Cents {
   return cents(amounts.reduce((sum, amount) => sum + amount, 0));
 }
 
+export const sumBy = <Item>(items: readonly Item[], figure: (item: Item) => number): Cents => sumCents(items.map(figure));
+
 /** a × b ÷ divisor for values that are not negative, rounded half up. BigInt keeps the product exact past 2^53. */
 export function scaleHalfUp(a: number, b: number, divisor: number): number {
   return Number((2n * BigInt(a) * BigInt(b) + BigInt(divisor)) / (2n * BigInt(divisor)));

@@ -1,6 +1,6 @@
-import { nozzleIdOf, type NozzleMapping, type Product } from '@pumpside/domain/catalogue';
+import { byPlace, idOfPlace, nozzleIdOf, placeOf, type NozzleMapping, type NozzlePlace, type Product } from '@pumpside/domain/catalogue';
 import { searchKey } from '@pumpside/domain/codes';
-import { placeOf, type InstalledNozzle, type NozzlePlace } from '@pumpside/domain/link/commands';
+import type { InstalledNozzle } from '@pumpside/domain/link/commands';
 import type { PumpView } from '@pumpside/domain/link/controller';
 
 /** The fuel chosen for some nozzles, by nozzle id. Null takes a nozzle off sale. */
@@ -16,15 +16,13 @@ export interface PlannedNozzle extends NozzlePlace {
   locked: boolean;
 }
 
-const byPlace = (a: NozzlePlace, b: NozzlePlace): number => a.pumpNo - b.pumpNo || a.nozzleNo - b.nozzleNo;
-const idOf = ({ pumpNo, nozzleNo }: NozzlePlace): string => nozzleIdOf(pumpNo, nozzleNo);
 const productsOf = (nozzles: NozzleMapping[]): MappingEdits => Object.fromEntries(nozzles.map(({ id, productId }) => [id, productId]));
 
 /** A delivery counts until it is settled, since a till that takes it over finds its fuel by its nozzle. */
 export function busyNozzleIds(pumps: Readonly<Record<number, PumpView>>): string[] {
   return Object.values(pumps).flatMap(({ pumpNo, fill, deliveries }) => [
     ...(fill ? [nozzleIdOf(pumpNo, fill.nozzleNo)] : []),
-    ...deliveries.flatMap(({ delivery }) => (delivery.volume > 0 ? idOf(delivery) : [])),
+    ...deliveries.flatMap(({ delivery }) => (delivery.volume > 0 ? idOfPlace(delivery) : [])),
   ]);
 }
 
@@ -45,7 +43,7 @@ export function suggestMapping(installed: InstalledNozzle[], fuels: Product[]): 
     installed.flatMap(nozzle => {
       const isNamed = (name: string | null): boolean => name !== null && searchKey(name) === searchKey(nozzle.grade);
       const [fuel, rival] = fuels.filter(({ active, name, shortName }) => active && (isNamed(name) || isNamed(shortName)));
-      return fuel && !rival ? [[idOf(nozzle), fuel.id]] : [];
+      return fuel && !rival ? [[idOfPlace(nozzle), fuel.id]] : [];
     })
   );
 }
@@ -61,7 +59,7 @@ interface Sources {
 export function planNozzles({ nozzles, installed, edits, busy }: Sources): PlannedNozzle[] {
   const saved = productsOf(nozzles);
   const chosen = { ...saved, ...edits };
-  const grades = Object.fromEntries(installed.map(nozzle => [idOf(nozzle), nozzle.grade]));
+  const grades = Object.fromEntries(installed.map(nozzle => [idOfPlace(nozzle), nozzle.grade]));
   const changed = new Set(changedNozzleIds(nozzles, edits));
   return Object.keys({ ...chosen, ...grades })
     .map(id => ({
@@ -73,9 +71,4 @@ export function planNozzles({ nozzles, installed, edits, busy }: Sources): Plann
       locked: id in saved && busy.includes(id),
     }))
     .sort(byPlace);
-}
-
-/** Groups in the order in which each key first appears. */
-export function groupedBy<Key>(nozzles: PlannedNozzle[], keyOf: (nozzle: PlannedNozzle) => Key): [Key, PlannedNozzle[]][] {
-  return [...new Set(nozzles.map(keyOf))].map(key => [key, nozzles.filter(nozzle => keyOf(nozzle) === key)]);
 }

@@ -7,6 +7,7 @@ import { fuelLineOf, type Sale, type SaleLine } from '@pumpside/domain/sale/sale
 import type { TFunction } from 'i18next';
 import type { IconName } from '@/shared/components/Icon';
 import type { Format } from '@/shared/locales/createFormat';
+import { dotted } from '@/shared/locales/phrases';
 import type { Tone } from '@/shared/theme/tokens';
 
 /** A tinted tile has fuel or money moving. A white one is only waiting. */
@@ -69,7 +70,7 @@ function liveFace({ status, sale, obstacle }: PumpTile, live: NonNullable<PumpTi
   const line = sale ? fuelLineOf(sale) : undefined;
   const preset = presetOf(line, words);
   const onAccount = sale && isDispense(sale) && (sale.accountUse?.plate ?? t('tile.account'));
-  const detail = (...parts: unknown[]): string => (obstacle === 'unreachable' ? t('tile.unreachable') : parts.filter(Boolean).join(' · '));
+  const detail = (...parts: Parameters<typeof dotted>): string => (obstacle === 'unreachable' ? t('tile.unreachable') : dotted(...parts));
 
   if (status === 'error')
     return { figure: live.volume > 0 ? format.amount(live.amount) : undefined, detail: t(`fault.${live.fault ?? 'pumpFault'}`) };

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { nozzleIdOf } from '@pumpside/domain/catalogue';
+import { nozzleIdOf, placeOf } from '@pumpside/domain/catalogue';
 import { parseCents, parseLitres } from '@pumpside/domain/decimal';
-import { placeOf } from '@pumpside/domain/link/commands';
 import type { ControllerEvent, HeldDelivery, Preset, PumpView, Withdrawal } from '@pumpside/domain/link/controller';
 import { MAX_UNPAID_FILLS } from '@pumpside/domain/link/controller';
 import { amountOf, centilitres, cents, unitPrice, volumeFor } from '@pumpside/domain/money';

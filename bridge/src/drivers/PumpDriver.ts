@@ -1,4 +1,5 @@
-import type { InstalledNozzle, NozzlePlace } from '@pumpside/domain/link/commands';
+import type { NozzlePlace } from '@pumpside/domain/catalogue';
+import type { InstalledNozzle } from '@pumpside/domain/link/commands';
 import type { Preset } from '@pumpside/domain/link/controller';
 import type { Centilitres, Cents, UnitPrice } from '@pumpside/domain/money';
 

@@ -1,3 +1,4 @@
+import { byPlace } from '@pumpside/domain/catalogue';
 import type { MeterReading } from '@pumpside/domain/delivery';
 import { every, type Cancel } from '../Clock';
 import type { Context } from '../Context';
@@ -53,7 +54,7 @@ export class Forecourt {
 
   async readMeters(): Promise<MeterReading[]> {
     const readings = await this.each(pump => pump.readMeters());
-    return readings.flat().sort((a, b) => a.pumpNo - b.pumpNo || a.nozzleNo - b.nozzleNo);
+    return readings.flat().sort(byPlace);
   }
 
   publish(): void {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, noteSchema } from '../fields';
+import { instantSchema, reasonSchema } from '../fields';
 import { apiErrorSchema, doneSchema } from './auth';
 import { endpoint, pageOf, pageQuerySchema } from './endpoint';
 import { flagKindSchema } from './outbox';
@@ -43,6 +43,6 @@ export const closeAttentionItem = endpoint({
   path: '/attention/:id/closure',
   access: 'admin',
   summary: "Mark an item as dealt with. A disputed one is booked, at the station's loss.",
-  body: z.object({ note: z.string().trim().pipe(noteSchema.min(1)) }),
+  body: z.object({ note: reasonSchema }),
   reply: doneSchema,
 });

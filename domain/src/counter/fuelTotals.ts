@@ -1,12 +1,12 @@
-import { nozzleIdOf } from '../catalogue';
+import { byPlace, idOfPlace, type NozzlePlace } from '../catalogue';
 import type { MeterReading } from '../delivery';
 import { volumeUnderReview, type ReviewItem } from '../forecourt/review';
-import { centilitres } from '../money';
+import { groupsOf } from '../groups';
+import { centilitres, sumBy } from '../money';
 import { lineNet } from '../pricing/lines';
 import { fuelLineOf, type Sale } from '../sale/sale';
-import type { FuelTotals, MeterCheck, NozzlePlace, ShiftTotals } from './report';
+import type { FuelTotals, MeterCheck, ShiftTotals } from './report';
 import { isWrittenOffWhole } from './returns';
-import { groupsOf, sumBy } from './sums';
 
 interface FuelRecords {
   /** None of them voided: a void's fuel is in the sale that rang it up again or wrote it off. */
@@ -59,10 +59,8 @@ const fuelOf = (fills: readonly Fill[]): FuelTotals => ({
   volumeWrittenOff: centilitres(sumBy(fills, fill => fill.volumeWrittenOff)),
 });
 
-const idOf = ({ pumpNo, nozzleNo }: NozzlePlace): string => nozzleIdOf(pumpNo, nozzleNo);
-
 const byNozzle = <Item extends NozzlePlace>(items: readonly Item[]): [Item, ...Item[]][] =>
-  groupsOf(items, idOf).sort(([a], [b]) => a.pumpNo - b.pumpNo || a.nozzleNo - b.nozzleNo);
+  groupsOf(items, idOfPlace).sort(([a], [b]) => byPlace(a, b));
 
 export function fuelTotals(records: FuelRecords): Pick<ShiftTotals, 'grades' | 'nozzles'> {
   return {
@@ -81,15 +79,15 @@ export function fuelTotals(records: FuelRecords): Pick<ShiftTotals, 'grades' | '
 /** Each nozzle's meter against the litres in this till's records. */
 export function meterChecks(records: FuelRecords, meters: Meters): MeterCheck[] {
   const fills = allFills(records);
-  const fillsAt = new Map(byNozzle(fills).map(group => [idOf(group[0]), group]));
+  const fillsAt = new Map(byNozzle(fills).map(group => [idOfPlace(group[0]), group]));
   const earlier = new Set(meters.earlierDeliveryIds);
   const pumped = (some: readonly Fill[]): number => sumBy(some, fill => fill.volume + fill.volumeWrittenOff + fill.volumeUnderReview);
 
   return byNozzle<NozzlePlace>([...meters.opening, ...meters.closing, ...fills]).map(([place]) => {
     const readingIn = (readings: readonly MeterReading[]): MeterCheck['opening'] =>
-      readings.find(reading => idOf(reading) === idOf(place))?.volume ?? null;
+      readings.find(reading => idOfPlace(reading) === idOfPlace(place))?.volume ?? null;
     const [opening, closing] = [readingIn(meters.opening), readingIn(meters.closing)];
-    const own = fillsAt.get(idOf(place)) ?? [];
+    const own = fillsAt.get(idOfPlace(place)) ?? [];
     const carriedOver = pumped(own.filter(fill => earlier.has(fill.deliveryId)));
     const recorded = pumped(own) - carriedOver;
     return {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { nozzleNoSchema, pumpNoSchema } from '../catalogue';
+import { placeSchema } from '../catalogue';
 import { idSchema, nameSchema } from '../fields';
 import { centilitresSchema, centsSchema, percentSchema } from '../money';
 import { paymentSchema } from '../sale/payment';
@@ -13,9 +13,6 @@ export type Tally = z.infer<typeof tallySchema>;
 /** Litres sold and their price after discounts, and litres that nobody paid for. */
 const fuelSchema = z.object({ volume: centilitresSchema, amount: centsSchema, volumeWrittenOff: centilitresSchema });
 export type FuelTotals = z.infer<typeof fuelSchema>;
-
-const placeSchema = z.object({ pumpNo: pumpNoSchema, nozzleNo: nozzleNoSchema });
-export type NozzlePlace = z.infer<typeof placeSchema>;
 
 /** What went through the drawer or the card terminal, sales that were later voided included. The last three went out. */
 const flowSchema = z.object({ sales: centsSchema, topUps: centsSchema, refunds: centsSchema, voids: centsSchema, returns: centsSchema });

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { cartOf, coupon, customer, filled, fuel, goods, paid } from '@/test/saleBuilders';
 import { anySettledSale, CLIENT_ACCOUNT, writtenOff } from '@/test/settledSales';
+import { sumBy } from '../money';
 import { completed, netPaid, sumOf } from '../sale/balance';
 import { priceReturn, returnableLines, spendingOfReturn } from './returns';
-import { sumBy } from './sums';
 
 /** Each step is [line index, pieces]. */
 function returnInSteps(sale, ...steps) {

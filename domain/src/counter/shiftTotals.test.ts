@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { cartOf, filled, fuel, goods, paid, PLACE } from '@/test/saleBuilders';
 import { anySettledSale, leftUnclaimed, writtenOff } from '@/test/settledSales';
+import { sumBy } from '../money';
 import { completed, netPaid, planRefunds, sumOf } from '../sale/balance';
 import { shiftTotalsSchema } from './report';
 import { priceReturn, returnableLines } from './returns';
 import { expectedCash, shiftReport, shiftTotals } from './shiftTotals';
-import { sumBy } from './sums';
 
 const NONE = { sales: [], voids: [], returns: [], topUps: [], movements: [], reviews: [] };
 const fillUp = volume => filled(cartOf(fuel('fill', null)), volume);

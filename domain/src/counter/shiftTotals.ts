@@ -1,6 +1,7 @@
 import type { ReviewItem } from '../forecourt/review';
+import { groupsOf } from '../groups';
 import type { TopUp } from '../loyalty/topUp';
-import { centilitres, cents, type Cents } from '../money';
+import { centilitres, cents, sumBy, type Cents } from '../money';
 import { lineValue } from '../pricing/lines';
 import { netPaid, sumOf } from '../sale/balance';
 import type { Payment, Refund } from '../sale/payment';
@@ -10,7 +11,6 @@ import { fuelTotals, meterChecks, type Meters } from './fuelTotals';
 import type { Flow, ShiftReport, ShiftTotals, Tally } from './report';
 import { isWrittenOffWhole } from './returns';
 import type { CashMovement } from './shift';
-import { groupsOf, sumBy } from './sums';
 
 export interface ShiftRecords {
   /** Every settled sale, voided or not. */

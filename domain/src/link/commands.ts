@@ -1,20 +1,11 @@
 import { z } from 'zod';
-import { nozzleNoSchema, productSchema, pumpNoSchema } from '../catalogue';
+import { placeSchema, productSchema, pumpNoSchema } from '../catalogue';
 import { meterReadingSchema } from '../delivery';
 import { idSchema, instantSchema, nameSchema, textSchema, uuidSchema } from '../fields';
 import { unitPriceSchema } from '../money';
 import { presetSchema, withdrawalSchema } from './controller';
 
 export const MAX_PRINT_BYTES = 64 * 1024;
-
-const placeSchema = z.object({ pumpNo: pumpNoSchema, nozzleNo: nozzleNoSchema });
-export type NozzlePlace = z.infer<typeof placeSchema>;
-
-/** The inverse of `nozzleIdOf`. */
-export function placeOf(nozzleId: string): NozzlePlace {
-  const [pumpNo, nozzleNo] = nozzleId.split('-').map(Number);
-  return placeSchema.parse({ pumpNo, nozzleNo });
-}
 
 /** A nozzle as the controller has it set up. */
 const installedNozzleSchema = placeSchema.extend({ grade: textSchema(120), unitPrice: unitPriceSchema });

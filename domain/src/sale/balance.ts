@@ -1,4 +1,4 @@
-import { cents, sumCents, type Cents } from '../money';
+import { cents, sumBy, sumCents, type Cents } from '../money';
 import type { Payment, Refund } from './payment';
 import type { Sale } from './sale';
 
@@ -7,7 +7,7 @@ type Transfers = Pick<Sale, 'payments' | 'refunds'>;
 /** Money goes back first to the account, then to the card, then as cash. */
 const REFUND_ORDER: readonly Payment['method'][] = ['commercialAccount', 'clientAccount', 'card', 'cash'];
 
-export const sumOf = (transfers: readonly { amount: Cents }[]): Cents => sumCents(transfers.map(({ amount }) => amount));
+export const sumOf = (transfers: readonly { amount: Cents }[]): Cents => sumBy(transfers, ({ amount }) => amount);
 
 /** What the customer has paid, less what is given or owed back. */
 export const netPaid = ({ payments, refunds }: Transfers): Cents => cents(sumOf(payments) - sumOf(refunds));

@@ -1,10 +1,10 @@
+import { groupBy } from '@pumpside/domain/groups';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/shared/components/Card';
 import { Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
-import { groupedBy } from '../mapping';
 import { FuelSelect, type MappingProps } from './FuelSelect';
 
 /** One choice for each of the controller's grades maps a forecourt of any size. */
@@ -16,7 +16,7 @@ export function GradesCard({ nozzles, ...editing }: MappingProps): ReactNode {
         {t('grades.help')}
       </Text>
       <Row wrap gap="md" align="flex-start">
-        {groupedBy(nozzles, ({ grade }) => grade).map(([grade, own]) => {
+        {[...groupBy(nozzles, ({ grade }) => grade)].map(([grade, own]) => {
           const inUse = own.filter(({ locked }) => locked).length;
           const hint = t(inUse > 0 ? 'grades.nozzlesInUse' : 'grades.nozzles', { count: own.length, inUse });
           return grade === null ? null : (

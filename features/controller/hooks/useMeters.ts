@@ -1,9 +1,10 @@
 import { nozzleIdOf } from '@pumpside/domain/catalogue';
 import type { Instant } from '@pumpside/domain/fields';
+import { groupBy } from '@pumpside/domain/groups';
 import type { Centilitres } from '@pumpside/domain/money';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '@/shared/hooks/useServices';
-import { groupedBy, planNozzles } from '../mapping';
+import { planNozzles } from '../mapping';
 import { useLink } from './useLink';
 
 export interface PumpMeters {
@@ -23,7 +24,7 @@ export function useMeters(): UseQueryResult<{ readAt: Instant; pumps: PumpMeters
       const { nozzles, fuels } = stationCache.store.getState();
       const unmapped = [...totals.keys()].filter(id => !nozzles.some(nozzle => nozzle.id === id));
       const all = planNozzles({ nozzles, installed: [], busy: [], edits: Object.fromEntries(unmapped.map(id => [id, null])) });
-      const pumps = groupedBy(all, ({ pumpNo }) => pumpNo).map(([pumpNo, own]) => ({
+      const pumps = [...groupBy(all, ({ pumpNo }) => pumpNo)].map(([pumpNo, own]) => ({
         pumpNo,
         nozzles: own.map(({ id, nozzleNo, productId }) => ({
           nozzleNo,

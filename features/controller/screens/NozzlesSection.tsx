@@ -1,4 +1,5 @@
 import { nozzleIdOf, pumpNoSchema } from '@pumpside/domain/catalogue';
+import { groupBy } from '@pumpside/domain/groups';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/Button';
@@ -14,14 +15,13 @@ import { PumpCards } from '../components/PumpCards';
 import { PumpMappingCard } from '../components/PumpMappingCard';
 import { PumpMappingDialog } from '../components/PumpMappingDialog';
 import { useNozzlePlan } from '../hooks/useNozzlePlan';
-import { groupedBy } from '../mapping';
 
 export function NozzlesSection({ onSaved }: { onSaved?(): void }): ReactNode {
   const { t } = useTranslation(['controller', 'common']);
   const { nozzles, fuels, source, suggested, edited, edit, discard, save } = useNozzlePlan(onSaved);
   const leaving = useUnsavedChanges(edited);
   const [openPumpNo, setOpenPumpNo] = useState<number | null>(null);
-  const pumps = groupedBy(nozzles, ({ pumpNo }) => pumpNo);
+  const pumps = [...groupBy(nozzles, ({ pumpNo }) => pumpNo)];
   const byHand = source === 'byHand';
 
   const [lastPumpNo, lastNozzles] = pumps.at(-1) ?? [0, [{ nozzleNo: 1, productId: null }]];

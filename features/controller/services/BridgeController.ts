@@ -1,5 +1,5 @@
+import { placeOf } from '@pumpside/domain/catalogue';
 import type { MeterReading } from '@pumpside/domain/delivery';
-import { placeOf } from '@pumpside/domain/link/commands';
 import type { ControllerEvent, Preset, PumpView, Withdrawal } from '@pumpside/domain/link/controller';
 import type { BridgeMessage } from '@pumpside/domain/link/messages';
 import { replaceEqualDeep } from '@tanstack/query-core';

@@ -1,5 +1,6 @@
 import type { ForecourtSetup } from '@pumpside/domain/api/outbox';
-import { placeOf, type InstalledNozzle } from '@pumpside/domain/link/commands';
+import { placeOf } from '@pumpside/domain/catalogue';
+import type { InstalledNozzle } from '@pumpside/domain/link/commands';
 import { Refusal } from '@pumpside/domain/refusal';
 import { actorOf } from '@pumpside/domain/staff';
 import type { OperatorService } from '@/features/sign-in/services/OperatorService';

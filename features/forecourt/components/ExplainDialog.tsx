@@ -1,4 +1,4 @@
-import { noteSchema } from '@pumpside/domain/fields';
+import { reasonSchema } from '@pumpside/domain/fields';
 import type { Centilitres } from '@pumpside/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { useZodForm } from '@/shared/forms/useZodForm';
 import { useAction } from '@/shared/hooks/useAction';
 import { useFormat } from '@/shared/hooks/useFormat';
 
-const formSchema = z.object({ note: noteSchema.trim().min(1), volumeSold: typedLitres });
+const formSchema = z.object({ note: reasonSchema, volumeSold: typedLitres });
 
 interface Props {
   volumeRecorded: Centilitres;

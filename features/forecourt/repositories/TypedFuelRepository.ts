@@ -1,5 +1,4 @@
-import { nozzleIdOf } from '@pumpside/domain/catalogue';
-import type { NozzlePlace } from '@pumpside/domain/link/commands';
+import { nozzleIdOf, type NozzlePlace } from '@pumpside/domain/catalogue';
 import { centilitres, type Centilitres } from '@pumpside/domain/money';
 import type { Transaction } from '@/shared/database/Database';
 import { StoredValue } from '@/shared/database/StoredValue';

@@ -10,6 +10,7 @@ import { showToast } from '@/shared/hooks/toast';
 import { useAction } from '@/shared/hooks/useAction';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useNow } from '@/shared/hooks/useNow';
+import { dotted } from '@/shared/locales/phrases';
 import { FillCard } from '../components/FillCard';
 import { usePumpCommands } from '../hooks/usePumpCommands';
 import type { PumpGrade } from '../hooks/usePumps';
@@ -86,7 +87,7 @@ export function PumpFills({ tile, grades, onAsk, onDone }: Props): ReactNode {
         const waiting = sale.state === 'awaitingFuel';
         if (waiting && live && sale.id === tile.sale?.id) return null;
         const due = sale.settlement === 'due';
-        const name = [gradeOn(sale.fueling?.nozzleNo), sale.fueling && format.time(sale.fueling.authorizedAt)].filter(Boolean).join(' · ');
+        const name = dotted(gradeOn(sale.fueling?.nozzleNo), sale.fueling && format.time(sale.fueling.authorizedAt));
         return (
           <FillCard key={sale.id} status={waiting ? 'notArmed' : due ? 'toPay' : 'refund'} name={name} {...saleFace(sale, { t, format })}>
             {waiting ? unstarted(sale) : due ? unpaid(sale) : <Button label={t('giveRefund')} onPress={() => onDone(sale)} />}

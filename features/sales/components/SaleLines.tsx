@@ -1,4 +1,4 @@
-import { sumBy } from '@pumpside/domain/counter/sums';
+import { sumBy } from '@pumpside/domain/money';
 import { lineNet } from '@pumpside/domain/pricing/lines';
 import { receiptNumberText } from '@pumpside/domain/receiptNumber';
 import type { SaleLine } from '@pumpside/domain/sale/sale';

@@ -1,5 +1,5 @@
 import type { MeterCheck, ShiftReport } from '@pumpside/domain/counter/report';
-import { sumBy } from '@pumpside/domain/counter/sums';
+import { sumBy } from '@pumpside/domain/money';
 import type { ReceiptRow, ReceiptSection } from '@pumpside/domain/receipts/receipt';
 import { detail, row, rowsOf, section } from '@/features/receipts/services/layout';
 import type { Format } from '@/shared/locales/createFormat';

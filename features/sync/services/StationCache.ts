@@ -1,6 +1,6 @@
 import type { ForecourtSetup } from '@pumpside/domain/api/outbox';
 import type { CataloguePage } from '@pumpside/domain/api/pull';
-import type { NozzleMapping, Product, Station } from '@pumpside/domain/catalogue';
+import { byPlace, type NozzleMapping, type Product, type Station } from '@pumpside/domain/catalogue';
 import type { Instant } from '@pumpside/domain/fields';
 import type { DiscountRule } from '@pumpside/domain/promotions';
 import { Refusal } from '@pumpside/domain/refusal';
@@ -86,10 +86,6 @@ export class StationCache {
   private async storeForecourt(tx: Transaction, station: Station, setup: Omit<ForecourtSetup, 'approvedBy'>): Promise<void> {
     const { controllerHost, controllerPort, controllerTls, nozzles } = setup;
     await cachedStation.set(tx, { ...station, controllerHost, controllerPort, controllerTls });
-    await CacheRepository.replace(
-      tx,
-      'nozzles',
-      [...nozzles].sort((a, b) => a.pumpNo - b.pumpNo || a.nozzleNo - b.nozzleNo)
-    );
+    await CacheRepository.replace(tx, 'nozzles', [...nozzles].sort(byPlace));
   }
 }

@@ -1,5 +1,5 @@
 import type { ImportPreview } from '@pumpside/domain/api/imports';
-import { sumBy } from '@pumpside/domain/counter/sums';
+import { sumBy } from '@pumpside/domain/money';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../database/connect';
 import { HttpError } from '../http/errors';

@@ -1,6 +1,6 @@
 import type { ListedCustomer } from '@pumpside/domain/api/customers';
 import { phoneKey, searchKey } from '@pumpside/domain/codes';
-import { groupedBy, overlaid, type Claim, type Decide } from './matching';
+import { lookupBy, overlaid, type Claim, type Decide } from './matching';
 import { BadRow } from './Row';
 import type { CustomerRow } from './understand';
 
@@ -16,10 +16,10 @@ export const digitsOf = ({ phone }: { phone?: string | null }): string | null =>
 /** A customer is known by card, then by phone, then by name and e-mail address. A name alone finds only someone who has nothing else. */
 export function decideOnCustomers(stored: Stored[], claim: Claim): Decide<CustomerRow, Change> {
   const personKey = (person: CustomerRow | Stored): string => `${searchKey(person.name)} ${person.email ?? digitsOf(person)}`;
-  const withCard = groupedBy(stored, known => known.cardCode);
-  const withFormerCard = groupedBy(stored, known => known.importedCard);
-  const withPhone = groupedBy(stored, digitsOf);
-  const withPersonKey = groupedBy(stored, personKey);
+  const withCard = lookupBy(stored, known => known.cardCode);
+  const withFormerCard = lookupBy(stored, known => known.importedCard);
+  const withPhone = lookupBy(stored, digitsOf);
+  const withPersonKey = lookupBy(stored, personKey);
 
   return item => {
     const { row, name, email, phone, cardCode, tier, blocked } = item;

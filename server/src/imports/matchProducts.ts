@@ -1,6 +1,6 @@
 import type { ManagedProduct } from '@pumpside/domain/api/products';
 import { barcodeKey, searchKey } from '@pumpside/domain/codes';
-import { groupedBy, overlaid, type Claim, type Decide } from './matching';
+import { lookupBy, overlaid, type Claim, type Decide } from './matching';
 import { BadRow } from './Row';
 import type { ProductRow } from './understand';
 
@@ -23,8 +23,8 @@ function matchByName(item: ProductRow, namesakes: ManagedProduct[]): ManagedProd
 }
 
 export function decideOnProducts(stored: ManagedProduct[], claim: Claim): Decide<ProductRow, Change> {
-  const withBarcode = groupedBy(stored, ({ barcode }) => barcode && barcodeKey(barcode));
-  const withName = groupedBy(stored, ({ name }) => searchKey(name));
+  const withBarcode = lookupBy(stored, ({ barcode }) => barcode && barcodeKey(barcode));
+  const withName = lookupBy(stored, ({ name }) => searchKey(name));
   return item => {
     const { row, name, barcode, minimumAge, taxRate, active } = item;
     const code = barcode && barcodeKey(barcode);

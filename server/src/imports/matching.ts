@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { groupBy } from '@pumpside/domain/groups';
 import type { Numbered } from './readRecords';
 import { BadRow } from './Row';
 
@@ -18,13 +19,8 @@ export function claims(): Claim {
   };
 }
 
-export function groupedBy<Item>(items: Item[], keyOf: (item: Item) => string | null): (key: string | null | undefined) => Item[] {
-  const groups = new Map<string | null, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item)) ?? [];
-    group.push(item);
-    groups.set(keyOf(item), group);
-  }
+export function lookupBy<Item>(items: Item[], keyOf: (item: Item) => string | null): (key: string | null | undefined) => Item[] {
+  const groups = groupBy(items, keyOf);
   return key => (key && groups.get(key)) || [];
 }
 

@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { cataloguePageSchema } from '@pumpside/domain/api/pull';
 import { createDatabase, dropDatabase } from '@/dev/database';
 import { eventually } from '@/test/eventually';
@@ -7,7 +6,7 @@ import { addAccount, addCoupon, addCustomer, addRule, addStation } from '@/test/
 import { clientOf } from '@/test/server/client';
 import { inspect, refused } from '@/test/server/inspect';
 import { lineOf, saleOf } from '@/test/server/records';
-import { startServer } from '@/test/server/startServer';
+import { startServer, testDatabaseName } from '@/test/server/startServer';
 import { useServer } from '@/test/server/useServer';
 import { addProducts, addToRange } from '../catalogue/addProducts';
 import { transaction } from '../database/connect';
@@ -133,7 +132,7 @@ test('a restored dump has a new epoch, tells a till what it lacks, and takes tha
   await till.post('/sync/outbox', lost);
   const { epoch } = await pull();
 
-  const name = `pumpside_test_${randomUUID().slice(0, 8)}`;
+  const name = testDatabaseName();
   const DATABASE_URL = await createDatabase(name);
   execFileSync('pg_restore', ['--no-owner', '--single-transaction', '--dbname', DATABASE_URL], { input: dump });
   const restored = await startServer({ DATABASE_URL });

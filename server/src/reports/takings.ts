@@ -1,5 +1,6 @@
 import type { TakingsReport, TakingsRow } from '@pumpside/domain/api/reports';
-import { groupsOf, sumBy } from '@pumpside/domain/counter/sums';
+import { groupsOf } from '@pumpside/domain/groups';
+import { sumBy } from '@pumpside/domain/money';
 import type { Period } from '@pumpside/domain/period';
 import { paymentSchema } from '@pumpside/domain/sale/payment';
 import { and, between, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';

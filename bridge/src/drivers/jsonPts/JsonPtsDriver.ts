@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { InstalledNozzle, NozzlePlace } from '@pumpside/domain/link/commands';
+import type { NozzlePlace } from '@pumpside/domain/catalogue';
+import type { InstalledNozzle } from '@pumpside/domain/link/commands';
 import type { Centilitres } from '@pumpside/domain/money';
 import type { Log } from '../../Context';
 import type { NozzlePrice, Order, PumpDriver, PumpStatus, Transaction } from '../PumpDriver';
