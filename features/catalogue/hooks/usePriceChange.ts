@@ -3,11 +3,12 @@ import { priceAt } from '@pumpside/domain/catalogue';
 import type { UnitPrice } from '@pumpside/domain/money';
 import { addDays, daySchema, instantIn } from '@pumpside/domain/period';
 import { isLargeJump } from '@pumpside/domain/priceJump';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { z } from 'zod';
 import { useCalendar } from '@/features/management/hooks/useCalendar';
 import { useEditor, type Editor } from '@/features/management/hooks/useEditor';
 import { useRequestId } from '@/features/management/hooks/useRequestId';
+import { useSecondLook, type SecondLook } from '@/features/management/hooks/useSecondLook';
 import { useServer } from '@/features/management/hooks/useServer';
 import { typedUnitPrice } from '@/shared/forms/typed';
 
@@ -24,9 +25,7 @@ type Change = z.output<typeof schema>;
 
 interface PriceChange {
   editor: Editor<PriceForm, Change>;
-  /** A large change that waits to be confirmed. */
-  jump: { before: number; after: number } | null;
-  answerJump(right: boolean): void;
+  look: SecondLook;
 }
 
 export function usePriceChange(product: PricedProduct, onSaved: () => void): PriceChange {
@@ -34,8 +33,7 @@ export function usePriceChange(product: PricedProduct, onSaved: () => void): Pri
   const id = useRequestId();
   const { today, timeZone } = useCalendar();
   const [values] = useState<PriceForm>({ price: '', when: 'now', day: addDays(today, 1), time: '06:00' });
-  const [jump, setJump] = useState<PriceChange['jump']>(null);
-  const confirmed = useRef<number>(undefined);
+  const look = useSecondLook();
 
   const editor = useEditor({
     schema: schema as z.ZodType<Change, PriceForm>,
@@ -44,25 +42,13 @@ export function usePriceChange(product: PricedProduct, onSaved: () => void): Pri
       const { price } = change;
       const from = change.when === 'now' ? null : instantIn(timeZone, `${change.day}T${change.time}`);
       const before = from === null ? product.price : priceAt(product, from);
-      const jumpConfirmed = confirmed.current === price;
-      if (!jumpConfirmed && isLargeJump(product.kind, before, price)) {
-        setJump({ before, after: price });
-        return false;
-      }
-      await call(changePrice, { params: { id: product.id }, body: { id, version: product.version, price, from, jumpConfirmed } });
+      const large = isLargeJump(product.kind, before, price);
+      if (large && !look.passes({ before, after: price })) return false;
+      await call(changePrice, { params: { id: product.id }, body: { id, version: product.version, price, from, jumpConfirmed: large } });
       onSaved();
     },
     refusals: { timeHasPassed: 'day', fuelIsFree: 'price' },
   });
 
-  return {
-    editor,
-    jump,
-    answerJump(right) {
-      setJump(null);
-      if (!right) return;
-      confirmed.current = jump?.after;
-      void editor.submit();
-    },
-  };
+  return { editor, look };
 }

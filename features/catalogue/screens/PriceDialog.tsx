@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '@/features/management/components/DateField';
 import { EditorDialog } from '@/features/management/components/EditorFrame';
-import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
+import { JumpDialog } from '@/features/management/components/JumpDialog';
 import { Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { ChoiceField } from '@/shared/forms/ChoiceField';
@@ -14,7 +14,7 @@ import { priceText } from '../priceText';
 export function PriceDialog({ product, onClose }: { product: PricedProduct; onClose(): void }): ReactNode {
   const { t } = useTranslation('catalogue');
   const format = useFormat();
-  const { editor, jump, answerJump } = usePriceChange(product, onClose);
+  const { editor, look } = usePriceChange(product, onClose);
   const { control } = editor;
   const when = editor.form.watch('when');
   const shown = (price: number): string => priceText(format, product, price);
@@ -38,16 +38,7 @@ export function PriceDialog({ product, onClose }: { product: PricedProduct; onCl
       <Text variant="small" muted>
         {t(`change.help.${when}`)}
       </Text>
-      {jump && (
-        <ConfirmDialog
-          title={t('jump.title')}
-          message={t('jump.message', { name: product.name, before: shown(jump.before), after: shown(jump.after) })}
-          confirmLabel={t('jump.confirm', { price: shown(jump.after) })}
-          cancelLabel={t('jump.cancel')}
-          onConfirm={() => answerJump(true)}
-          onCancel={() => answerJump(false)}
-        />
-      )}
+      <JumpDialog look={look} name={product.name} shown={shown} onConfirmed={editor.submit} />
     </EditorDialog>
   );
 }

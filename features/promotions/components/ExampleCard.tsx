@@ -7,10 +7,22 @@ import { KeyValue } from '@/shared/components/KeyValue';
 import { Notice } from '@/shared/components/Notice';
 import { Text } from '@/shared/components/Text';
 import { useFormat } from '@/shared/hooks/useFormat';
+import type { Format } from '@/shared/locales/createFormat';
+import { i18n } from '@/shared/locales/i18n';
 import type { useRuleExample } from '../hooks/useRuleExample';
 import { ruleScope, ruleTitle } from '../wording';
 
-export function ExampleCard({ example, tier }: { example: ReturnType<typeof useRuleExample>; tier: Tier | null }): ReactNode {
+type Example = NonNullable<ReturnType<typeof useRuleExample>>;
+
+export const purchaseText = ({ product, quantity }: Example, format: Format): string =>
+  i18n.t(`example.line.${product.unit}`, {
+    ns: 'promotions',
+    name: product.name,
+    quantity,
+    price: priceText(format, product, product.price),
+  });
+
+export function ExampleCard({ example, tier }: { example: Example | null; tier: Tier | null }): ReactNode {
   const { t } = useTranslation('promotions');
   const format = useFormat();
   const title = t(`example.for.${tier ?? 'walkIn'}`);
@@ -23,11 +35,10 @@ export function ExampleCard({ example, tier }: { example: ReturnType<typeof useR
       </Card>
     );
   }
-  const { product, quantity, beatenBy } = example;
-  const line = t(`example.line.${product.unit}`, { name: product.name, quantity, price: priceText(format, product, product.price) });
+  const { beatenBy } = example;
   return (
     <Card title={title} gap="sm">
-      <KeyValue label={line} value={format.amount(example.subtotal)} />
+      <KeyValue label={purchaseText(example, format)} value={format.amount(example.subtotal)} />
       <KeyValue label={t('example.discount')} value={format.amount(-example.discountTotal)} tone="success" />
       <KeyValue label={t('example.total')} value={format.money(example.total)} variant="title" testID="example-total" />
       {beatenBy && <Notice tone="warning" title={t('example.beaten')} message={`${ruleTitle(beatenBy)} · ${ruleScope(beatenBy)}`} />}

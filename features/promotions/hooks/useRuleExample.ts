@@ -8,7 +8,10 @@ import { exampleOf, type RuleExample } from '../ruleExample';
 import { ruleFormSchema, type RuleForm } from '../ruleForm';
 
 /** Null until the form holds a whole rule. A rule for any product is shown on the first fuel grade. */
-export function useRuleExample(form: RuleForm, ruleId: string | undefined): (RuleExample & { product: PricedProduct }) | null {
+export function useRuleExample(
+  form: RuleForm,
+  ruleId: string | undefined
+): (RuleExample & { product: PricedProduct; totalAlone: number }) | null {
   const now = useNow(null);
   const firstGrade = useGrades().data?.items.find(({ active }) => active);
   const id = (form.product ?? firstGrade)?.id;
@@ -17,5 +20,5 @@ export function useRuleExample(form: RuleForm, ruleId: string | undefined): (Rul
   const draft = ruleFormSchema.safeParse(form).data;
   if (!draft || !rules || !product || !isPriced(product)) return null;
   const others = rules.items.filter(rule => rule.id !== ruleId);
-  return { product, ...exampleOf(draft, others, product, now) };
+  return { product, totalAlone: exampleOf(draft, [], product, now).total, ...exampleOf(draft, others, product, now) };
 }

@@ -1,11 +1,14 @@
 import { createRule, updateRule, type ManagedRule } from '@pumpside/domain/api/rules';
 import { tierSchema } from '@pumpside/domain/catalogue';
+import { isLargeJump } from '@pumpside/domain/priceJump';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProductField } from '@/features/catalogue/screens/ProductField';
 import { EditorPage } from '@/features/management/components/EditorFrame';
+import { JumpDialog } from '@/features/management/components/JumpDialog';
 import { useEditor } from '@/features/management/hooks/useEditor';
 import { useRequestId } from '@/features/management/hooks/useRequestId';
+import { useSecondLook } from '@/features/management/hooks/useSecondLook';
 import { useServer } from '@/features/management/hooks/useServer';
 import { Card } from '@/shared/components/Card';
 import { Row } from '@/shared/components/Stack';
@@ -13,7 +16,7 @@ import { ChoiceField } from '@/shared/forms/ChoiceField';
 import { DecimalField } from '@/shared/forms/DecimalField';
 import { SwitchField } from '@/shared/forms/SwitchField';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { ExampleCard } from '../components/ExampleCard';
+import { ExampleCard, purchaseText } from '../components/ExampleCard';
 import { useRuleExample } from '../hooks/useRuleExample';
 import { ruleFormOf, ruleFormSchema } from '../ruleForm';
 import { tierText } from '../wording';
@@ -22,13 +25,19 @@ export function RulePage({ rule, onCreated }: { rule: ManagedRule | null; onCrea
   const { t } = useTranslation('promotions');
   const call = useServer();
   const id = useRequestId();
+  const format = useFormat();
+  const look = useSecondLook();
   const editor = useEditor({
     schema: ruleFormSchema,
-    values: ruleFormOf(rule, useFormat()),
-    save: async terms =>
-      rule
+    values: ruleFormOf(rule, format),
+    async save(terms): Promise<unknown> {
+      // Typing 10 for ten cents a litre would give the fuel away.
+      const large = terms.active && example && isLargeJump(example.product.kind, example.subtotal, example.totalAlone);
+      if (large && !look.passes({ before: example.subtotal, after: example.totalAlone })) return false;
+      return rule
         ? call(updateRule, { params: { id: rule.id }, body: { ...terms, version: rule.version } })
-        : onCreated((await call(createRule, { body: { ...terms, id } })).id),
+        : onCreated((await call(createRule, { body: { ...terms, id } })).id);
+    },
     refusals: { notSoldByLitre: 'product' },
   });
   const { control } = editor;
@@ -59,6 +68,7 @@ export function RulePage({ rule, onCreated }: { rule: ManagedRule | null; onCrea
         {rule && <SwitchField control={control} name="active" label={labels.active} />}
       </Card>
       <ExampleCard example={example} tier={form.tier} />
+      {example && <JumpDialog look={look} name={purchaseText(example, format)} shown={format.money} onConfirmed={editor.submit} />}
     </EditorPage>
   );
 }
