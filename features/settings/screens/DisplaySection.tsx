@@ -36,16 +36,14 @@ export function DisplaySection(): ReactNode {
           value={language}
           onChange={value => change.run({ language: value })}
         />
-        {bound && (
-          <Select
-            label={t('display.idle')}
-            hint={t(supervisor ? 'display.idleHint' : 'display.idleFixed')}
-            disabled={!supervisor}
-            options={IDLE_MINUTES.map(count => ({ value: count, label: t('display.minutes', { count }) }))}
-            value={idleMinutes}
-            onChange={value => change.run({ idleMinutes: value })}
-          />
-        )}
+        <Select
+          label={t('display.idle')}
+          hint={bound ? t(supervisor ? 'display.idleHint' : 'display.idleFixed') : undefined}
+          disabled={!supervisor}
+          options={IDLE_MINUTES.map(count => ({ value: count, label: t('display.minutes', { count }) }))}
+          value={idleMinutes}
+          onChange={value => change.run({ idleMinutes: value })}
+        />
         <Notice message={change.error} />
       </Card>
     </Page>
