@@ -1,11 +1,10 @@
-import { createContext, useContext, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useBack } from '@/shared/hooks/useBack';
 import { useLayout } from '@/shared/hooks/useLayout';
+import { useStableCallback } from '@/shared/hooks/useStableCallback';
 import { size } from '@/shared/theme/tokens';
 import { makeStyles } from '@/shared/theme/useTheme';
-import { Button } from './Button';
+import { TakeBack } from './Screen';
 
 /** How much of the window's width the lists further out have taken. */
 const TakenWidth = createContext(0);
@@ -21,29 +20,32 @@ interface Props {
   detail: ReactNode;
   /** Fills the second pane while nothing is chosen. */
   placeholder?: ReactNode;
-  /** Draws a way back over a detail that hides the list. Leave it out if the top bar has one. */
+  /** What the top bar's back button does while the detail hides the list. */
   onCloseDetail?(): void;
-  closeLabel?: string;
   listWidth?: number;
 }
 
 /** A list with its detail beside it, or in its place where there is no room. Turning the device keeps the state of both. */
-export function ListDetail({ list, detail, placeholder, onCloseDetail, closeLabel, listWidth = 360 }: Props): ReactNode {
-  const { t } = useTranslation();
+export function ListDetail({ list, detail, placeholder, onCloseDetail, listWidth = 360 }: Props): ReactNode {
   const styles = useStyles();
   const taken = useContext(TakenWidth);
   const sideBySide = useSideBySide();
   const detailOnly = !sideBySide && Boolean(detail);
-  useBack(detailOnly ? onCloseDetail : undefined);
+
+  const takeBack = useContext(TakeBack);
+  const back = useStableCallback(() => onCloseDetail?.());
+  const closable = detailOnly && onCloseDetail !== undefined;
+  useEffect(() => {
+    if (!closable) return;
+    takeBack({ back });
+    return () => takeBack(null);
+  }, [closable, takeBack, back]);
 
   return (
     <View style={styles.panes}>
       <View style={sideBySide ? [styles.side, { width: listWidth }] : detailOnly ? styles.hidden : styles.fill}>{list}</View>
       {(sideBySide || detailOnly) && (
         <View style={styles.fill}>
-          {detailOnly && onCloseDetail && (
-            <Button variant="text" icon="chevron-left" label={closeLabel ?? t('backToList')} onPress={onCloseDetail} style={styles.close} />
-          )}
           <TakenWidth value={taken + (sideBySide ? listWidth : 0)}>{detail || placeholder}</TakenWidth>
         </View>
       )}
@@ -56,5 +58,4 @@ const useStyles = makeStyles(({ colors }) => ({
   side: { borderRightWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
   fill: { flex: 1 },
   hidden: { display: 'none' },
-  close: { alignSelf: 'flex-start' },
 }));

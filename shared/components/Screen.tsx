@@ -1,10 +1,13 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBack } from '@/shared/hooks/useBack';
 import { makeStyles } from '@/shared/theme/useTheme';
 import { TopBar, type TopBarProps } from './TopBar';
+
+/** Lets what covers a screen's content, such as an open record on a phone, take over the way back. */
+export const TakeBack = createContext<(inner: { back(): void } | null) => void>(() => undefined);
 
 /** A screen's frame: the top bar, safe areas and room for the keyboard. A screen pushed on the stack gets its back button by itself. */
 export function Screen({ children, ...bar }: TopBarProps & { children: ReactNode }): ReactNode {
@@ -14,7 +17,8 @@ export function Screen({ children, ...bar }: TopBarProps & { children: ReactNode
   const route = useContext(NavigationRouteContext);
   const navigator = navigation?.getState();
   const pushed = navigator?.type === 'stack' && navigator.routes[0]?.key !== route?.key;
-  const onBack = bar.onBack ?? (pushed ? navigation?.goBack : undefined);
+  const [inner, setInner] = useState<{ back(): void } | null>(null);
+  const onBack = inner?.back ?? bar.onBack ?? (pushed ? navigation?.goBack : undefined);
   useBack(onBack);
 
   return (
@@ -24,7 +28,7 @@ export function Screen({ children, ...bar }: TopBarProps & { children: ReactNode
         role="main"
         style={[styles.body, { paddingLeft: left, paddingRight: right, paddingBottom: navigator?.type === 'tab' ? 0 : bottom }]}
       >
-        {children}
+        <TakeBack value={setInner}>{children}</TakeBack>
       </View>
     </KeyboardAvoidingView>
   );

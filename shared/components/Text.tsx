@@ -44,5 +44,6 @@ const styles = StyleSheet.create({
   bold: { fontFamily: font.bold },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
-  grow: { flex: 1 },
+  // A browser would otherwise let one long word push its neighbours out.
+  grow: { flex: 1, minWidth: 0 },
 });

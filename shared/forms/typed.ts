@@ -17,7 +17,9 @@ export function typedDecimal<Rule extends z.ZodType>(places: number, rule: Rule)
   return z.string().transform((text, context) => {
     const value = parseDecimal(text, places);
     if (value !== null) return checked(rule, value, context, places);
-    context.addIssue(i18n.t('invalid.number', { example: currentFormat().typed(20 * 10 ** places, places) }));
+    // 20.000 would read as twenty thousand.
+    const shown = Math.min(places, 2);
+    context.addIssue(i18n.t('invalid.number', { example: currentFormat().typed(places > 2 ? 175 : 20 * 10 ** places, shown) }));
     return z.NEVER;
   });
 }

@@ -51,7 +51,8 @@ export function ProductsSection(): ReactNode {
         />
       )}
       prompt={t('products.choose')}
-      detail={record && <Loaded query={record}>{product => <ProductPage key={current} product={product} onCreated={replace} />}</Loaded>}
+      openId={current}
+      detail={record && <Loaded query={record}>{product => <ProductPage product={product} onCreated={replace} />}</Loaded>}
       onClose={() => open(null)}
     />
   );

@@ -53,7 +53,8 @@ export function CustomersSection(): ReactNode {
           />
         )}
         prompt={t('choose')}
-        detail={record && <Loaded query={record}>{customer => customer && <CustomerPage key={customer.id} customer={customer} />}</Loaded>}
+        openId={current}
+        detail={record && <Loaded query={record}>{customer => customer && <CustomerPage customer={customer} />}</Loaded>}
         onClose={() => open(null)}
       />
       {adding && <CustomerDialog customer={null} onSaved={showAdded} onClose={() => setAdding(false)} />}

@@ -51,7 +51,8 @@ export function CouponsSection(): ReactNode {
           />
         )}
         prompt={t(`${kind}.choose`)}
-        detail={record && <Loaded query={record}>{issue => issue && <IssuePage key={issue.id} issue={issue} />}</Loaded>}
+        openId={current}
+        detail={record && <Loaded query={record}>{issue => issue && <IssuePage issue={issue} />}</Loaded>}
         onClose={() => open(null)}
       />
       {adding && <CouponDialog subject={kind} onSaved={id => show(kind, id)} onClose={() => setAdding(false)} />}

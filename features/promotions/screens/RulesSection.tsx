@@ -31,7 +31,8 @@ export function RulesSection(): ReactNode {
         />
       )}
       prompt={t('rule.choose')}
-      detail={record && <Loaded query={record}>{rule => <RulePage key={current} rule={rule} onCreated={replace} />}</Loaded>}
+      openId={current}
+      detail={record && <Loaded query={record}>{rule => <RulePage rule={rule} onCreated={replace} />}</Loaded>}
       onClose={() => open(null)}
     />
   );

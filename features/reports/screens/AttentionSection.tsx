@@ -22,7 +22,8 @@ export function AttentionSection(): ReactNode {
       header={<Choices label={t('show')} options={states} value={state} onChange={setState} />}
       empty={{ icon: 'check-circle-outline', tone: 'success', title: t(`${state}.empty`), message: t(`${state}.emptyHelp`) }}
       renderItem={item => <AttentionRow item={item} selected={item.id === opened?.id} onPress={() => open(item)} />}
-      detail={opened && <AttentionDetail key={opened.id} item={opened} onClosed={() => replace(null)} />}
+      openId={opened?.id}
+      detail={opened && <AttentionDetail item={opened} onClosed={() => replace(null)} />}
       prompt={t('prompt')}
       onClose={() => open(null)}
     />

@@ -40,6 +40,7 @@ export function AuditSection(): ReactNode {
           onPress={() => open(entry)}
         />
       )}
+      openId={opened?.id}
       detail={detail}
       prompt={t('prompt')}
       onClose={() => open(null)}

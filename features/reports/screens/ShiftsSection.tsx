@@ -32,6 +32,7 @@ export function ShiftsSection(): ReactNode {
           onPress={() => open(shift)}
         />
       )}
+      openId={opened?.id}
       detail={opened && <ShiftDetail shift={opened} />}
       prompt={t('prompt')}
       onClose={() => open(null)}

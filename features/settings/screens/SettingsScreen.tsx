@@ -26,7 +26,8 @@ export function SettingsScreen({ sections }: { sections: SettingsSection[] }): R
 
   useRefreshOnReturn();
   const { params } = useRoute<RouteProp<TabParams, 'Settings'>>();
-  const [openId, setOpenId] = useState(params?.section);
+  // In an office, Settings is the whole app, so it starts on its first report.
+  const [openId, setOpenId] = useState(params?.section ?? (sideBySide && !has.device ? listed[0]?.id : undefined));
   useEffect(() => {
     if (params?.section) setOpenId(params.section);
   }, [params]);

@@ -33,7 +33,8 @@ export function DevicesSection(): ReactNode {
           onPress={() => open(device.id)}
         />
       )}
-      detail={opened && <DeviceDetail key={opened.id} device={opened} isThisOne={opened.id === ownId} />}
+      openId={openId}
+      detail={opened && <DeviceDetail device={opened} isThisOne={opened.id === ownId} />}
       prompt={t('prompt')}
       onClose={() => open(null)}
     />

@@ -26,7 +26,7 @@ export function StaffSection(): ReactNode {
     selection.replace({ id: member.id });
     help.give(member.email ? 'invitation' : 'firstPassword', member);
   };
-  const editor = <Loaded query={opened}>{member => <StaffMemberEditor key={member.id} member={member} help={help} />}</Loaded>;
+  const editor = <Loaded query={opened}>{member => <StaffMemberEditor member={member} help={help} />}</Loaded>;
 
   return (
     <>
@@ -44,6 +44,7 @@ export function StaffSection(): ReactNode {
             onPress={() => selection.open({ id: member.id })}
           />
         )}
+        openId={params?.id}
         detail={selection.current === 'new' ? <NewStaffMember onAdded={welcome} /> : params && editor}
         prompt={t('prompt')}
         onClose={() => selection.open(null)}

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorPage } from '@/features/management/components/EditorFrame';
 import { useEditor } from '@/features/management/hooks/useEditor';
+import { typedBriefly } from '@/features/management/typedBriefly';
+import { worded } from '@/features/sign-in/forms';
 import { Card } from '@/shared/components/Card';
 import { KeyValue } from '@/shared/components/KeyValue';
 import { DecimalField } from '@/shared/forms/DecimalField';
@@ -11,7 +13,10 @@ import { typedPercent } from '@/shared/forms/typed';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useSaveStation } from '../hooks/useSaveStation';
 
-const schema = stationDetailsSchema.extend({ taxRate: typedPercent });
+const schema = stationDetailsSchema.extend({
+  taxRate: typedPercent,
+  timeZone: worded(stationDetailsSchema.shape.timeZone, 'sign-in:invalid.timeZone'),
+});
 
 export function StationEditor({ settings, onSaved }: { settings: StationSettings; onSaved?(): void }): ReactNode {
   const { t } = useTranslation('station');
@@ -20,7 +25,7 @@ export function StationEditor({ settings, onSaved }: { settings: StationSettings
   const { version, currencyFixed, ...details } = settings;
   const editor = useEditor({
     schema,
-    values: { ...details, taxRate: format.typed(details.taxRate, 3).replace(/[.,]?0{1,3}$/, '') },
+    values: { ...details, taxRate: typedBriefly(format, details.taxRate, 3) },
     save: edited => save({ ...edited, version }).then(onSaved),
     refusals: { unsupportedCurrency: 'currency' },
   });

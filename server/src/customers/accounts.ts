@@ -42,7 +42,14 @@ function told(
   { creditLimit, dailyVolumeLimit, anyProduct, vehiclePlates, blocked }: Omit<AccountTerms, 'allowedProductIds'>,
   products: ProductName[]
 ): Record<string, unknown> {
-  return { creditLimit, dailyVolumeLimit, vehiclePlates, blocked, anyProduct, allowedProducts: products.map(({ name }) => name) };
+  return {
+    creditLimit,
+    dailyVolumeLimit,
+    vehiclePlates,
+    blocked,
+    anyProduct,
+    allowedProducts: anyProduct ? null : products.map(({ name }) => name),
+  };
 }
 
 export async function addAccount(
