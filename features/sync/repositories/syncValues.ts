@@ -2,7 +2,7 @@ import type { Station } from '@pumpside/domain/catalogue';
 import type { Instant } from '@pumpside/domain/fields';
 import { StoredValue } from '@/shared/database/StoredValue';
 
-export interface PullCursor {
+interface PullCursor {
   since: Instant | null;
   /** Where an interrupted pull goes on. */
   page: string | null;

@@ -7,7 +7,7 @@ import type { Core } from '@/shared/platform/Core';
 import { CacheRepository } from '../repositories/CacheRepository';
 import { OutboxRepository } from '../repositories/OutboxRepository';
 import { OwnSpendingRepository } from '../repositories/OwnSpendingRepository';
-import { itemsOnServer, lastPulledAt, pullCursor, type PullCursor } from '../repositories/syncValues';
+import { itemsOnServer, lastPulledAt, pullCursor } from '../repositories/syncValues';
 import type { Outbox } from './Outbox';
 import type { StationCache } from './StationCache';
 
@@ -25,26 +25,35 @@ const pageSchema = cataloguePageSchema.extend({
 export interface PullProgress {
   done: number;
   total: number;
-  /** The server's time, once the last page is stored. */
-  finishedAt: Instant | null;
 }
 
 /** Brings the server's records into the cache. Each page commits with its cursor, so a cut pull goes on where it stopped. */
 export class CataloguePuller {
   constructor(private readonly deps: Pick<Core, 'db' | 'api' | 'clock' | 'log'> & { outbox: Outbox; stationCache: StationCache }) {}
 
-  /** Call it only when every item sent has had its answer: otherwise a record may include spending that the till also lays over it. */
-  async pullPage(): Promise<PullProgress> {
-    const { db, api } = this.deps;
-    const [cursor, expectedItems] = await db.read(async reader => [await pullCursor.get(reader), await itemsOnServer.get(reader)] as const);
-    const query = { since: cursor.since, page: cursor.page };
-    const page = await api.request({ method: 'GET', path: '/sync/catalogue', query, reply: pageSchema, timeoutMs: PAGE_TIMEOUT_MS });
+  /**
+   * Resolves with the server's time once the last page is stored, or with null if there is something to push first.
+   * Call it only when every item sent has had its answer: otherwise a record may include spending that the till also lays over it.
+   */
+  async pull(onProgress: (progress: PullProgress) => void): Promise<Instant | null> {
+    const { db, outbox } = this.deps;
+    const queue = outbox.store.getState();
+    const [start, expectedItems] = await db.read(async reader => [await pullCursor.get(reader), await itemsOnServer.get(reader)] as const);
+    let page = await this.fetch(start.since, start.page);
+    const epoch = start.epoch ?? page.epoch;
 
-    if ((cursor.epoch ?? page.epoch) !== page.epoch || page.itemsReceived < expectedItems) {
-      await this.followRestore(page);
-      return { done: 0, total: page.total, finishedAt: null };
+    while (page.epoch === epoch && page.itemsReceived >= expectedItems) {
+      // The next page travels while this one is stored. Nothing is pushed meanwhile, so a change in the outbox ends the run.
+      const next = page.nextPage !== null && outbox.store.getState() === queue ? this.fetch(start.since, page.nextPage) : null;
+      next?.catch(() => undefined);
+      const progress = await db.write(tx => this.store(tx, page));
+      if (page.nextPage === null) return page.serverTime;
+      onProgress(progress);
+      if (!next) return null;
+      page = await next;
     }
-    return db.write(tx => this.store(tx, cursor, page));
+    await this.followRestore(page);
+    return null;
   }
 
   /** Makes the next pull a full one. The cache stays usable meanwhile. */
@@ -53,7 +62,13 @@ export class CataloguePuller {
     await pullCursor.update(tx, cursor => ({ ...cursor, since: null, page: null, stored: 0, sweeping: true }));
   }
 
-  private async store(tx: Transaction, cursor: PullCursor, page: CataloguePage): Promise<PullProgress> {
+  private fetch(since: Instant | null, page: string | null): Promise<CataloguePage> {
+    const query = { since, page };
+    return this.deps.api.request({ method: 'GET', path: '/sync/catalogue', query, reply: pageSchema, timeoutMs: PAGE_TIMEOUT_MS });
+  }
+
+  private async store(tx: Transaction, page: CataloguePage): Promise<PullProgress> {
+    const cursor = await pullCursor.get(tx);
     const { stationCache, clock } = this.deps;
     const { discountRules, products, coupons, accounts, customers, nextPage, epoch } = page;
     const done = [discountRules, products, coupons, accounts, customers].reduce((sum, records) => sum + records.length, cursor.stored);
@@ -72,7 +87,7 @@ export class CataloguePuller {
       await pullCursor.set(tx, { since: page.nextSince, page: null, stored: 0, epoch, sweeping: false });
     }
     await stationCache.publish(tx);
-    return { done, total: Math.max(done, page.total), finishedAt: nextPage === null ? page.serverTime : null };
+    return { done, total: Math.max(done, page.total) };
   }
 
   /** An administrator can accept a refused item. Pulled balances then include it, so the till must stop laying it over them. */

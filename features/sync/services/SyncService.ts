@@ -110,7 +110,7 @@ export class SyncService {
     this.store.setState({ running: false, progress: null, error });
   }
 
-  /** Pushes before every page, so that a long pull never keeps a sale waiting. */
+  /** A long pull breaks off for each new item, so it never keeps a sale waiting. */
   private async round(): Promise<void> {
     const { db, outbox, pusher, puller } = this.deps;
     this.store.setState({ running: true });
@@ -122,9 +122,8 @@ export class SyncService {
       await pusher.push(done =>
         this.store.setState({ progress: { direction: 'push', done, total: done + outbox.store.getState().pending } })
       );
-      const { finishedAt, ...progress } = await puller.pullPage();
+      const finishedAt = await puller.pull(progress => this.store.setState({ progress: { direction: 'pull', ...progress } }));
       if (finishedAt) return void this.events.emit('synced', finishedAt);
-      this.store.setState({ progress: { direction: 'pull', ...progress } });
     }
   }
 }

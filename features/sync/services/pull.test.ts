@@ -62,6 +62,24 @@ test('a pull cut in mid-page keeps the cache whole, and goes on from that page a
   expect([countAt(till, 'product'), countAt(till, 'product WHERE stale')]).toEqual([products, 0]);
 });
 
+test('a sale made during a long pull goes out between its pages, and never while one is on its way', async () => {
+  const till = await addTill();
+  const asked = [];
+  let underWay = 0;
+  till.internet.intercept = async (request, send) => {
+    if (!request.url.startsWith('/sync/')) return send();
+    asked.push((underWay += 1) > 1 ? 'overlap' : request.url);
+    if (request.params) request.params.limit = 10;
+    if (asked.length === 2) await till.sellGoods('Coffee');
+    return send().finally(() => (underWay -= 1));
+  };
+  await till.sync.refreshCatalogue();
+
+  expect(asked.slice(0, 4)).toEqual(['/sync/catalogue', '/sync/catalogue', '/sync/outbox', '/sync/catalogue']);
+  expect(asked).not.toContain('overlap');
+  expect(countAt(till, 'customer WHERE NOT stale')).toBe(Object.keys(CUSTOMERS).length);
+});
+
 test('a server restored from a backup gets what it lacks, and the balances agree again', async () => {
   const till = await addTill();
   await chargeAccount(till, 'Car wash');
