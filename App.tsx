@@ -30,7 +30,8 @@ export function App({ starting }: { starting: Promise<Till> }): ReactNode {
     if (ready) hideSplash();
   }, [ready]);
 
-  if (!ready) return null;
+  // Drawing the empty page runs the kit's libraries while SQLite starts, and not after it.
+  if (!ready) return <LookProviders>{null}</LookProviders>;
   return (
     <>
       <StatusBar style="light" />

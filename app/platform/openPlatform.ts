@@ -12,9 +12,9 @@ import { openSqlite } from './sqlite';
 
 const log: Log = logger.createLogger({ severity: 'info' });
 
-export async function openPlatform(): Promise<Platform> {
+export function openPlatform(): Platform {
   return {
-    sqlite: await openSqlite(),
+    sqlite: openSqlite(),
     secrets,
     clock: systemClock,
     // Ids that rise with time keep inserts at the end of an index, here and on the server.

@@ -1,4 +1,4 @@
-import { del, get, set } from 'idb-keyval';
+import { del, get, keys, set } from 'idb-keyval';
 import type { SecretStore } from '@/shared/platform/Platform';
 
 interface Sealed {
@@ -8,6 +8,9 @@ interface Sealed {
 }
 
 const name = 'AES-GCM';
+
+// The first use opens IndexedDB, which is slow, so it is made while SQLite starts. A failure shows again at the next.
+keys().catch(() => undefined);
 
 /** A browser has no keychain. Each secret is encrypted under a key that the page can use but not export. */
 export const secrets: SecretStore = {

@@ -3,12 +3,20 @@ import type { SqlConnection, SqlValue } from '@/shared/database/Database';
 
 const KEPT_STATEMENTS = 200;
 
+/**
+ * With a write-ahead log a durable commit is one flush to disk. A browser has no memory to share between connections, so there
+ * the log needs the exclusive lock. A start reads the log through, so it is kept short. The cache holds the catalogue's indexes.
+ */
+const FILE_SETTINGS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA page_size = 8192; PRAGMA journal_mode = WAL;
+  PRAGMA wal_autocheckpoint = 256; PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY`;
+
 /** Finalizing repeats the error of the statement's last run, which its caller has already had. */
 const discard = (statement: SQLiteStatement | undefined): void => void statement?.finalizeAsync().catch(() => undefined);
 
 /** Statements stay prepared, so a write is one trip to SQLite's thread and not three. This way also keeps a constraint's message. */
-export async function openSqlite(): Promise<SqlConnection> {
-  const db = await openDatabaseAsync('pumpside.db');
+export function openSqlite(): SqlConnection {
+  // Statements wait for this, so that the till can be wired while SQLite starts.
+  const opening = openDatabaseAsync('pumpside.db').then(db => db.execAsync(FILE_SETTINGS).then(() => db));
   // Least recently used first.
   const idle = new Map<string, SQLiteStatement>();
 
@@ -20,7 +28,7 @@ export async function openSqlite(): Promise<SqlConnection> {
     // A statement has one cursor, so it leaves the map while it is in use.
     const kept = idle.get(sql);
     idle.delete(sql);
-    const statement = kept ?? (await db.prepareAsync(sql));
+    const statement = kept ?? (await (await opening).prepareAsync(sql));
     try {
       const result = await read(await statement.executeAsync<Row>(params));
       keep(sql, statement);
@@ -41,9 +49,9 @@ export async function openSqlite(): Promise<SqlConnection> {
   }
 
   return {
-    exec: script => db.execAsync(script),
+    exec: async script => (await opening).execAsync(script),
     run: (sql, params) => execute(sql, params, async cursor => cursor.changes),
     all: <Row>(sql: string, params: SqlValue[]) => execute<Row, Row[]>(sql, params, cursor => cursor.getAllAsync()),
-    close: () => db.closeAsync(),
+    close: async () => (await opening).closeAsync(),
   };
 }

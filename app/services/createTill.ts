@@ -57,8 +57,6 @@ const MIGRATIONS = [FIRST_TABLES.join(';')];
 /** Builds and starts the whole till, less its screens. Each group of services can use those wired before it. */
 export async function createTill({ sqlite, http, ...platform }: Platform & { controller?: FuelController }): Promise<Till> {
   const core: Core = { ...platform, db: new Database(sqlite), api: new ApiClient(http, platform.clock) };
-  await core.db.migrate(MIGRATIONS);
-
   const base = wireProducts(wireController(wireSession(wireSync(core))));
   const deps = wireCounter(wireAccounts(wireSelling(wireLoyalty(wireReceipts(base)))));
   const services = {
@@ -69,6 +67,7 @@ export async function createTill({ sqlite, http, ...platform }: Platform & { con
   };
 
   const lifecycles = Object.entries(services).flatMap(([name, service]) => (name in core ? [] : [service as Lifecycle]));
+  await core.db.migrate(MIGRATIONS);
   for (const service of lifecycles) await service.load?.();
   for (const service of lifecycles) service.start?.();
 

@@ -37,6 +37,17 @@ function fail(cause: unknown): never {
   throw new StorageFailure(cause);
 }
 
+function readerOf(all: Reader['all']): Reader {
+  const docs = async <Doc>(sql: string, ...params: SqlValue[]): Promise<Doc[]> =>
+    (await all<{ doc: string }>(sql, ...params)).map(row => JSON.parse(row.doc) as Doc);
+  return {
+    all,
+    docs,
+    first: async <Row>(sql: string, ...params: SqlValue[]) => (await all<Row>(sql, ...params))[0] ?? null,
+    doc: async <Doc>(sql: string, ...params: SqlValue[]) => (await docs<Doc>(sql, ...params))[0] ?? null,
+  };
+}
+
 /**
  * The till's one connection, with every read and write behind one queue: on a shared connection, overlapping transactions
  * would commit or undo each other's rows. Work inside `read` or `write` must not call either again, nor wait for the network.
@@ -46,15 +57,7 @@ export class Database {
   private readonly reader: Reader;
 
   constructor(private readonly connection: SqlConnection) {
-    const all = <Row>(sql: string, ...params: SqlValue[]): Promise<Row[]> => connection.all<Row>(sql, params).catch(fail);
-    const docs = async <Doc>(sql: string, ...params: SqlValue[]): Promise<Doc[]> =>
-      (await all<{ doc: string }>(sql, ...params)).map(row => JSON.parse(row.doc) as Doc);
-    this.reader = {
-      all,
-      docs,
-      first: async <Row>(sql: string, ...params: SqlValue[]) => (await all<Row>(sql, ...params))[0] ?? null,
-      doc: async <Doc>(sql: string, ...params: SqlValue[]) => (await docs<Doc>(sql, ...params))[0] ?? null,
-    };
+    this.reader = readerOf((sql, ...params) => connection.all<never>(sql, params).catch(fail));
   }
 
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result> {
@@ -64,18 +67,21 @@ export class Database {
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     return this.queue.runExclusive(async () => {
       const effects: (() => void)[] = [];
+      // The work starts without waiting for SQLite's thread, so what it shows ahead of its first statement makes the next frame.
+      const begun = this.connection.exec('BEGIN');
+      begun.catch(() => undefined);
+      const onceBegun = <Answer>(statement: () => Promise<Answer>): Promise<Answer> => begun.then(statement).catch(fail);
       let result: Result;
       try {
-        await this.connection.exec('BEGIN').catch(fail);
         result = await work({
-          ...this.reader,
-          run: (sql, ...params) => this.connection.run(sql, params).catch(fail),
+          ...readerOf((sql, ...params) => onceBegun(() => this.connection.all(sql, params))),
+          run: (sql, ...params) => onceBegun(() => this.connection.run(sql, params)),
           onCommit: effect => effects.push(effect),
         });
-        await this.connection.exec('COMMIT').catch(fail);
+        await onceBegun(() => this.connection.exec('COMMIT'));
       } catch (error) {
         // SQLite has already rolled back after some errors, a full disk among them, and then refuses to do it again.
-        await this.connection.exec('ROLLBACK').catch(() => undefined);
+        await begun.finally(() => this.connection.exec('ROLLBACK')).catch(() => undefined);
         throw error;
       }
       for (const effect of effects) effect();
