@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eventually } from '@/test/eventually';
 import { addAccount, addCoupon, addCustomer, addRule, addStation } from '@/test/server/builders';
-import { addBulk } from '@/test/server/bulk';
+import { addBulk, bulkId } from '@/test/server/bulk';
 import { clientOf } from '@/test/server/client';
 import { startDatabaseProxy } from '@/test/server/databaseProxy';
 import { lineOf, returnOf, saleOf, voidOf } from '@/test/server/records';
@@ -71,7 +71,8 @@ test('no hot path reads through a large table', async () => {
       const sale = await fullSale(server, station);
       const { customerId, couponCodes, accountId, accountUse } = sale;
       const account = { id: accountId, amount: sale.total, volume: 4000, day: accountUse.day, productIds: [] };
-      for (const path of ['/customers/by-code/12020000010', '/coupons/K7', '/accounts/a10/available']) await succeeds(till.get(path));
+      for (const path of ['/customers/by-code/12030000010', '/coupons/K7', `/accounts/${bulkId('account', 10)}/available`])
+        await succeeds(till.get(path));
       await succeeds(till.put(`/holds/${sale.id}`, { customerId, points: 500, account, couponCodes }));
       await push('sale', sale);
       await push(

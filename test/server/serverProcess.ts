@@ -2,10 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
-/** Runs one of the server's entry points as its own process, away from any `.env`. */
-export function runEntry(entry: 'main' | 'createAdmin' | 'resetAdminPassword', env: Record<string, string>, args: string[] = []) {
-  const file = join(__dirname, `../../server/src/${entry}.ts`);
-  const child = spawn(process.execPath, ['--import', 'tsx', file, ...args], {
+type Entry = 'main' | 'createAdmin' | 'resetAdminPassword';
+
+const fromSource = (entry: Entry) => ['--import', 'tsx', join(__dirname, `../../server/src/${entry}.ts`)];
+
+function runNode(args: string[], env: Record<string, string>) {
+  const child = spawn(process.execPath, args, {
     cwd: __dirname,
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...env },
   });
@@ -14,8 +16,11 @@ export function runEntry(entry: 'main' | 'createAdmin' | 'resetAdminPassword', e
   return { child, output: () => output, ended: once(child, 'close').then(([code]) => ({ code, output })) };
 }
 
-export async function startServerProcess(env: Record<string, string>) {
-  const { child, output, ended } = runEntry('main', { LOG_LEVEL: 'info', ...env });
+/** Runs one of the server's entry points as its own process, away from any `.env`. */
+export const runEntry = (entry: Entry, env: Record<string, string>, args: string[] = []) => runNode([...fromSource(entry), ...args], env);
+
+export async function startServerProcess(env: Record<string, string>, program = fromSource('main')) {
+  const { child, output, ended } = runNode(program, { LOG_LEVEL: 'info', ...env });
   let url;
   while (!(url = output().match(/listening at (http:[^"]+)"/)?.[1])) {
     await Promise.race([once(child.stdout, 'data'), ended.then(() => Promise.reject(new Error(output())))]);
