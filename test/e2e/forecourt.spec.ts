@@ -224,6 +224,49 @@ test('forecourt: a supervisor types in a fuel sale while the controller is dead'
   await expectSales(server, { write_off_kind: 'pumpTest', written_off: 3518, fuel_volume: 2000 });
 });
 
+test('forecourt: a fill cut off by a dead bridge is closed on a reading, and counts once when the bridge is back', async ({
+  till,
+  forecourt,
+  pumps,
+  server,
+}) => {
+  await till.fillUp({ pump: 2 });
+  pumps.pump(2).progress('12.00');
+  await expect(till.pump(2)).toContainText('12.00');
+  await forecourt.killBridge();
+  pumps.pump(2).finish('31.50');
+  await till.switchTo('supervisor');
+  await till.pump(2).click();
+  await till.checkScreen('cut-off');
+  await till.tap('Release pump');
+  await till.fill('Litres on the pump', '31.50');
+  await till.tap('Release pump');
+  await till.payCash();
+
+  await forecourt.restartBridge();
+  await till.tap('1 to review', 'Close with a note');
+  await expect(till.page.getByRole('textbox', { name: 'Litres already in a sale' })).toHaveValue('31.50');
+  await till.checkScreen('review-note');
+  await expectSales(server, { fuel_volume: 3150 });
+});
+
+test("forecourt: a supervisor puts a dead till's prepaid fill on record", async ({ till, anotherTill, pumps }) => {
+  const dead = await anotherTill();
+  await dead.setUp({ name: 'Till 2' });
+  await dead.prepay({ pump: 3, amount: '20.00' });
+  await pumps.pump(3).whenArmed();
+  await dead.page.close();
+  await pumps.pump(3).deliver();
+
+  await expect(till.pump(3)).toHaveAccessibleName(/1 more fill waiting/);
+  await till.pump(3).click();
+  await till.checkScreen('dead-till');
+  await till.tap('Take over');
+  await till.approve();
+  await till.tap('1 to review');
+  await expect(till.page.getByRole('dialog')).toContainText(/20\.00.*was prepaid/);
+});
+
 test('forecourt: one pump stops from its sheet, and all stop from another tab and from the lock', async ({ till, pumps }) => {
   const startFill = async (pump: number) => {
     await till.fillUp({ pump });

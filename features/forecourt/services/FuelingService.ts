@@ -127,8 +127,10 @@ export class FuelingService {
   }
 
   private async arm(sale: Sale, nozzleId: string, authorizationId: string): Promise<void> {
-    const { presetMode, presetValue, unitPrice } = fuelLineOf(sale) ?? refuse('fuelFinal');
+    const { productId, presetMode, presetValue, unitPrice } = fuelLineOf(sale) ?? refuse('fuelFinal');
     try {
+      // An approved card is stored without any check, and the nozzle may have been remapped while the terminal was busy.
+      if (this.deps.terms.gradeOn(nozzleId)?.product.id !== productId) refuse('gradeUnavailable');
       await this.deps.controller.authorize(nozzleId, { authorizationId, mode: presetMode ?? 'fill', value: presetValue, unitPrice });
     } catch (error) {
       // Without a clear no, the pump may be armed. The sale waits, and the next connection finds out.

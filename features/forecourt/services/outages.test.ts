@@ -144,6 +144,25 @@ test('a parked fill keeps its grade when its nozzle is remapped', async () => {
   expect((await till.reviews.ringUp((await reviewOf(till)).id)).lines).toMatchObject([{ productId: GRADES.unleaded95.id }]);
 });
 
+test('a nozzle that is remapped while the card terminal is busy is not armed for the old grade', async () => {
+  const till = await rig.addTill({ as: 'supervisor' });
+  const { id } = await till.cart.addFuel('1-1', { mode: 'amount', value: 2000 });
+  await till.payment.pay(id, 2000, { method: 'card', amount: 2000 });
+  await till.controllerSetup.saveMapping({ '1-1': GRADES.diesel.id });
+  await till.payment.approveCard(id, 'A1B2C3');
+  expect([rig.pumps.pump(1).state, till.pumpBoard.tile(1).status]).toEqual(['idle', 'notArmed']);
+});
+
+test("a revoked till leaves nobody's fuel to a till that can still ring it up", async () => {
+  const revoked = await rig.addTill();
+  await rig.server.query('update device set revoked_at = now()');
+  await expect(revoked.sync.syncNow()).rejects.toThrow('revoked');
+  pumpByHand('10.00');
+  const till = await rig.addTill();
+  await till.restart();
+  expect(await reviewOf(till)).toMatchObject({ reason: 'unowned', delivery: { volume: 1000 } });
+});
+
 test('a meter that jumps by more than a sale can hold cannot be rung up', async () => {
   const till = await rig.addTill();
   await till.controller.readMeters();
