@@ -1,5 +1,6 @@
 import { pushReplySchema, type OutboxItem, type PushReply } from '@pumpside/domain/api/outbox';
 import { ApiError, wentUnanswered } from '@/shared/api/errors';
+import { errorText } from '@/shared/locales/errorText';
 import type { Core } from '@/shared/platform/Core';
 import { OutboxRepository, type QueuedItem } from '../repositories/OutboxRepository';
 import { OwnSpendingRepository } from '../repositories/OwnSpendingRepository';
@@ -109,8 +110,8 @@ export class OutboxPusher {
           if (disputed && disputed.state !== 'synced') accepted.push({ ...answer.reply, id: disputed.item.id });
           continue;
         }
-        if (isRefusal(answer.error)) await OutboxRepository.markRefused(tx, item.id, answer.error.message, MAX_ATTEMPTS);
-        else await OutboxRepository.noteError(tx, item.id, answer.error.message);
+        if (isRefusal(answer.error)) await OutboxRepository.markRefused(tx, item.id, errorText(answer.error), MAX_ATTEMPTS);
+        else await OutboxRepository.noteError(tx, item.id, errorText(answer.error));
         tx.onCommit(() => this.restingUntil.set(item.id, clock.elapsed() + backoffMs(attempts + 1)));
       }
       await OutboxRepository.markSynced(
