@@ -21,6 +21,7 @@ import type { Stage } from '@/features/sign-in/stage';
 import { AcceptInvitationScreen } from '@/features/staff/screens/AcceptInvitationScreen';
 import { ForgottenPasswordScreen } from '@/features/staff/screens/ForgottenPasswordScreen';
 import { SetupGuideScreen } from '@/features/station/screens/SetupGuideScreen';
+import { shieldLastTap } from '@/shared/hooks/doubleTap';
 import type { Routes } from '@/shared/navigation/routes';
 import { navigationTheme } from '@/shared/theme/libraryThemes';
 import { useTheme } from '@/shared/theme/useTheme';
@@ -80,7 +81,11 @@ const SCREENS: Record<Stage, ReactElement> = {
 export const RootNavigator = memo(function RootNavigator({ stage }: { stage: Stage }): ReactNode {
   const theme = useTheme();
   return (
-    <NavigationContainer theme={useMemo(() => navigationTheme(theme), [theme])} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={useMemo(() => navigationTheme(theme), [theme])}
+      documentTitle={{ enabled: false }}
+      onStateChange={shieldLastTap}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded}>
         <Stack.Group navigationKey={stage}>{SCREENS[stage]}</Stack.Group>
       </Stack.Navigator>

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { StopAllButton } from '@/features/forecourt/screens/StopAllButton';
 import { useIdleLock } from '@/features/settings/hooks/useIdleLock';
 import { useAwakeDuringShift } from '@/features/shifts/hooks/useAwakeDuringShift';
@@ -8,14 +8,18 @@ import { PinScreen } from '@/features/shifts/screens/PinScreen';
 import { useLocked, useOperator } from '@/features/sign-in/hooks/useOperator';
 import { useSession, useStation } from '@/features/sign-in/hooks/useSession';
 import { stageOf } from '@/features/sign-in/stage';
+import { DoubleTapShield } from '@/shared/components/DoubleTapShield';
 import { IconButton } from '@/shared/components/IconButton';
 import { LayerHost } from '@/shared/components/Layer';
 import { ToastHost } from '@/shared/components/ToastHost';
 import { TopBarContext, type TopBarShared } from '@/shared/components/TopBar';
+import { noteTap } from '@/shared/hooks/doubleTap';
+import { hideGoodNews } from '@/shared/hooks/toast';
 import { useServices } from '@/shared/hooks/useServices';
 import { dotted } from '@/shared/locales/phrases';
 import { RootNavigator } from './RootNavigator';
 import { ScreenGuard } from './ScreenGuard';
+import { useBrowserBack } from './useBrowserBack';
 
 function LockButton(): ReactNode {
   const { t } = useTranslation();
@@ -30,12 +34,19 @@ function useTopBar({ withOperator }: { withOperator: boolean }): TopBarShared {
   return useMemo(
     () => ({
       station,
-      whoAndWhere: dotted(till, withOperator && operator),
+      whoAndWhere: dotted(till ?? station, withOperator && operator),
       lock: till !== undefined && withOperator && <LockButton />,
       stopAll: till !== undefined && <StopAllButton />,
     }),
     [station, till, operator, withOperator]
   );
+}
+
+/** Unlike `onTouchStart`, the responder system also hears a mouse. */
+function hearTap(event: GestureResponderEvent): false {
+  noteTap(event);
+  hideGoodNews();
+  return false;
 }
 
 /** The screens, and over them the lock. It is a cover: everything beneath stays mounted, so unlocking costs one frame. */
@@ -44,13 +55,14 @@ export function Shell(): ReactNode {
   const covered = useLocked() && stage === 'till';
   const noteTouch = useIdleLock();
   useAwakeDuringShift();
+  useBrowserBack();
   const bar = useTopBar({ withOperator: stage === 'till' || stage === 'office' });
   const coverBar = useTopBar({ withOperator: false });
   // After a restart the PIN pad is drawn first, and the screens beneath while the PIN is being typed.
   const started = useDeferredValue(true, !covered);
 
   return (
-    <View style={styles.fill} onTouchStart={noteTouch}>
+    <View style={styles.fill} onTouchStart={noteTouch} onStartShouldSetResponderCapture={hearTap}>
       <TopBarContext value={bar}>
         <LayerHost covered={covered}>
           <ScreenGuard>{started && <RootNavigator stage={stage} />}</ScreenGuard>
@@ -68,6 +80,7 @@ export function Shell(): ReactNode {
         </View>
       )}
       <ToastHost />
+      <DoubleTapShield />
     </View>
   );
 }

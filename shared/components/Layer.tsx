@@ -3,6 +3,7 @@ import { createContext, useCallback, useContext, useId, useLayoutEffect, useStat
 import { StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import { shieldLastTap } from '@/shared/hooks/doubleTap';
 import { useFocusHandover } from '@/shared/hooks/useFocusHandover';
 import { UncoveredContext } from '@/shared/hooks/useInFront';
 import { Inert } from './Inert';
@@ -33,6 +34,7 @@ function Level({ id, children }: { id?: string; children: ReactNode }): ReactNod
 export function LayerHost({ covered = false, children }: { covered?: boolean; children: ReactNode }): ReactNode {
   const [pile] = useState(() => newPile(covered));
   useLayoutEffect(() => pile.setState({ covered }), [pile, covered]);
+  useLayoutEffect(() => pile.subscribe(shieldLastTap), [pile]);
   return (
     <PileContext value={pile}>
       <Portal.Host>

@@ -9,4 +9,9 @@ export function showToast(message: string, tone: Tone = 'success'): void {
   toastStore.setState({ toast: { message, tone } });
 }
 
+/** Once the cashier has moved on, a confirmation would only cover the next step. */
+export function hideGoodNews(): void {
+  if (toastStore.getState().toast?.tone === 'success') toastStore.setState({ toast: null });
+}
+
 export const showError = (error: unknown): void => showToast(errorText(error), 'danger');

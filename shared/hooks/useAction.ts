@@ -1,6 +1,7 @@
 import { Refusal } from '@pumpside/domain/refusal';
 import { useCallback, useRef, useState } from 'react';
 import { errorText } from '@/shared/locales/errorText';
+import { shieldLastTap } from './doubleTap';
 import { useServices } from './useServices';
 import { useStableCallback } from './useStableCallback';
 
@@ -27,6 +28,7 @@ export function useAction<Args extends unknown[]>(work: (...args: Args) => unkno
     setError(null);
     try {
       await work(...args);
+      shieldLastTap();
       return true;
     } catch (reason) {
       if (!(reason instanceof Refusal)) log.error('An action failed', reason);

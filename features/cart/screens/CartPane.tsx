@@ -2,11 +2,13 @@ import { paymentStarted } from '@pumpside/domain/sale/cartEvents';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { useCustomerCard } from '@/features/loyalty/hooks/useCustomerCard';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Notice } from '@/shared/components/Notice';
 import { Row } from '@/shared/components/Stack';
+import { shieldLastTap } from '@/shared/hooks/doubleTap';
 import { useLayout } from '@/shared/hooks/useLayout';
 import { useStableCallback } from '@/shared/hooks/useStableCallback';
 import { space } from '@/shared/theme/tokens';
@@ -36,7 +38,7 @@ interface Props {
 /** The cart at every size: a column beside the pumps, or the content of a sheet. */
 export function CartPane({ links, whileEmpty }: Props): ReactNode {
   const { t } = useTranslation('cart');
-  const { wide, short, sideWidth } = useLayout();
+  const { wide, short, compact, sideWidth } = useLayout();
   const roomForIcons = !wide || sideWidth >= 340;
   const { sale, waiting } = useCart(view => view);
   const edits = useCartEdits();
@@ -49,6 +51,7 @@ export function CartPane({ links, whileEmpty }: Props): ReactNode {
   const lineCount = sale?.lines.length ?? 0;
   const linesBefore = useRef(lineCount);
   useEffect(() => {
+    if (lineCount < linesBefore.current) shieldLastTap();
     if (lineCount > Math.max(1, linesBefore.current) && !short) scroller.current?.scrollToEnd({ animated: false });
     linesBefore.current = lineCount;
   }, [lineCount, short]);
@@ -68,12 +71,9 @@ export function CartPane({ links, whileEmpty }: Props): ReactNode {
     ),
     [t, links, roomForIcons]
   );
-  const summary = (
-    <View style={styles.summary}>
-      {additions}
-      {(sale || !(instead || short)) && <Totals sale={sale} />}
-    </View>
-  );
+  const totals = (sale || !(instead || short)) && <Totals sale={sale} />;
+  // In a low window the lines need the room, and Pay shows the total.
+  const low = short || compact;
 
   return (
     <View role="region" aria-label={t('title')} testID="cart" style={styles.pane}>
@@ -99,10 +99,13 @@ export function CartPane({ links, whileEmpty }: Props): ReactNode {
         ) : (
           (instead?.body ?? (!short && <EmptyState icon="cart-outline" title={t('empty')} message={t('emptyHelp')} />))
         )}
-        {short && summary}
+        {short && additions}
+        {low && totals}
       </ScrollView>
+      <Divider />
       <View style={[styles.pinned, short && styles.pinnedShort]}>
-        {!short && summary}
+        {!short && additions}
+        {!low && totals}
         {instead?.action ?? <PayButton sale={sale} onPress={links.pay} />}
       </View>
     </View>
@@ -112,7 +115,6 @@ export function CartPane({ links, whileEmpty }: Props): ReactNode {
 const styles = StyleSheet.create({
   pane: { flex: 1 },
   content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.md, paddingTop: space.sm },
-  summary: { gap: 12 },
   pinned: { gap: space.sm, padding: space.md, paddingTop: space.sm },
   pinnedShort: { paddingBottom: space.sm },
 });

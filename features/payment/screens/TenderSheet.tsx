@@ -10,7 +10,6 @@ import { showToast } from '@/shared/hooks/toast';
 import { useAction } from '@/shared/hooks/useAction';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { AccountChoice } from '../components/AccountChoice';
-import { DoubleTapShield } from '../components/DoubleTapShield';
 import { MethodChoice } from '../components/MethodChoice';
 import { PaymentSummary } from '../components/PaymentSummary';
 import { usePayment, usePumpProblem } from '../hooks/usePayment';
@@ -47,19 +46,16 @@ export function TenderSheet({ sale, onClose }: { sale: Sale; onClose(): void }):
       // A payment under way goes through whether or not the sheet is there, and its change must be seen.
       onClose={() => busy || onClose()}
       footer={
-        <>
-          <Button
-            grow
-            large
-            variant="pay"
-            testID="confirm-payment"
-            label={action}
-            disabledReason={!busy && pumpProblem}
-            busy={busy}
-            onPress={take}
-          />
-          <DoubleTapShield />
-        </>
+        <Button
+          grow
+          large
+          variant="pay"
+          testID="confirm-payment"
+          label={action}
+          disabledReason={!busy && pumpProblem}
+          busy={busy}
+          onPress={take}
+        />
       }
     >
       {form.due === 0 ? (
