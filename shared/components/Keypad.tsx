@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useEnter } from '@/shared/hooks/useEnter';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { isInTextField, isOnControl, useKeys } from '@/shared/hooks/useKeys';
 import { useLayout } from '@/shared/hooks/useLayout';
@@ -30,13 +31,9 @@ interface Props {
 
 /** Digits by touch or from a physical keyboard. */
 export function Keypad({ onKey, onOtherCharacter, onSubmit, decimal = false }: Props): ReactNode {
+  useEnter(onSubmit);
   useKeys(event => {
     if (isInTextField(event) || event.ctrlKey || event.metaKey || event.altKey) return false;
-    if (event.key === 'Enter' && onSubmit && !isOnControl(event)) {
-      // A held Enter would run on through the next screen and confirm its payment.
-      if (!event.repeat) onSubmit();
-      return true;
-    }
     const key = ROWS.flat().find(known => known === event.key.replace(',', '.'));
     if (key && (key !== '.' || decimal)) onKey(key);
     else if (onOtherCharacter && /^\S$/.test(event.key)) onOtherCharacter(event.key);

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { Platform } from 'react-native';
 import { useInFront } from './useInFront';
 import { useStableCallback } from './useStableCallback';
@@ -21,7 +21,8 @@ export function useKeys(onKey: (event: KeyboardEvent) => boolean | void): void {
     event.stopImmediatePropagation();
   });
 
-  useEffect(() => {
+  // A key may come as soon as the screen is drawn, which is before an ordinary effect runs.
+  useLayoutEffect(() => {
     if (Platform.OS !== 'web') return;
     window.addEventListener('keydown', hear, true);
     return () => window.removeEventListener('keydown', hear, true);

@@ -7,9 +7,9 @@ import { TwoColumns } from '@/features/loyalty/components/TwoColumns';
 import { useAttachedCustomerId } from '@/features/loyalty/hooks/useAttachCustomer';
 import { useCustomerCard } from '@/features/loyalty/hooks/useCustomerCard';
 import { KeyboardScanner } from '@/features/scanner/components/KeyboardScanner';
-import { Button } from '@/shared/components/Button';
 import { Choices } from '@/shared/components/Choices';
 import { EmptyState } from '@/shared/components/EmptyState';
+import { EnterButton } from '@/shared/components/EnterButton';
 import { Loaded } from '@/shared/components/Loaded';
 import { Notice } from '@/shared/components/Notice';
 import { Page } from '@/shared/components/Page';
@@ -103,7 +103,7 @@ function DispensePage({ account, from, children }: { account: Account; from: Fro
   const footer = (
     <Column grow gap="sm">
       <Notice message={error} />
-      <Button
+      <EnterButton
         large
         variant="pay"
         label={quote?.volume ? t('dispense.authorizeFor', { volume: quote.volume }) : t('dispense.authorize')}

@@ -4,7 +4,7 @@ import { itemCount } from '@/features/cart/itemCount';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Column } from '@/shared/components/Stack';
 import { SwitchRow } from '@/shared/components/SwitchRow';
-import { isOnControl, useKeys } from '@/shared/hooks/useKeys';
+import { useEnter } from '@/shared/hooks/useEnter';
 import { useLayout } from '@/shared/hooks/useLayout';
 import { dotted } from '@/shared/locales/phrases';
 import type { FuelOrderForm } from '../hooks/useFuelOrder';
@@ -16,9 +16,7 @@ export function FillUpNote({ order, onSubmit }: { order: FuelOrderForm; onSubmit
   const { t } = useTranslation(['forecourt', 'cart']);
   const { short, compact } = useLayout();
   const { draft, grade } = order;
-  useKeys(event => {
-    if (event.key === 'Enter' && !event.repeat && !isOnControl(event)) onSubmit();
-  });
+  useEnter(onSubmit);
   return (
     <Column gap="none" style={!short && { minHeight: PRESET_HEIGHT[compact ? 'compact' : 'usual'] }}>
       {draft && order.canTakeCart && (

@@ -21,12 +21,13 @@ export function ReadingDialog({ lastHeard, onSubmit, onCancel }: Props): ReactNo
   const { t } = useTranslation(['forecourt', 'selling']);
   const { control, handleSubmit } = useZodForm(formSchema, { volume: '' });
   const { run, busy, error } = useAction(onSubmit);
+  const submit = handleSubmit(({ volume }) => run(volume));
   return (
     <ConfirmDialog
       title={t('release.reading')}
       message={t('selling:refusal.readingNeeded')}
       confirmLabel={t('release.action')}
-      onConfirm={handleSubmit(({ volume }) => run(volume))}
+      onConfirm={submit}
       {...{ busy, error, onCancel }}
     >
       <DecimalField
@@ -35,6 +36,7 @@ export function ReadingDialog({ lastHeard, onSubmit, onCancel }: Props): ReactNo
         label={t('litresShown')}
         hint={t('release.lastHeard', { volume: lastHeard })}
         autoFocus
+        onSubmitEditing={() => submit()}
       />
     </ConfirmDialog>
   );

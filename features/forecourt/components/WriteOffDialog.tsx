@@ -32,7 +32,14 @@ export function WriteOffDialog({ kind, amount, onSubmit, onCancel }: Props): Rea
       {...{ busy, error, onCancel }}
     >
       {kind === 'driveOff' && (
-        <TextField control={control} name="plate" label={t('writeOff.plate')} hint={t('writeOff.plateHint')} autoCapitalize="characters" />
+        <TextField
+          control={control}
+          name="plate"
+          label={t('writeOff.plate')}
+          hint={t('writeOff.plateHint')}
+          autoFocus
+          autoCapitalize="characters"
+        />
       )}
       <TextField control={control} name="note" label={t('note')} multiline />
     </ConfirmDialog>

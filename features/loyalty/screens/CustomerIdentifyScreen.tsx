@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScanOrType } from '@/features/scanner/components/ScanOrType';
 import { Button } from '@/shared/components/Button';
+import { EnterButton } from '@/shared/components/EnterButton';
 import { Notice } from '@/shared/components/Notice';
 import { Page } from '@/shared/components/Page';
 import { Screen } from '@/shared/components/Screen';
@@ -29,7 +30,7 @@ export function CustomerIdentifyScreen({ navigation }: ScreenProps<'CustomerIden
         busy={busy}
         onPress={() => navigation.replace('CustomerCard', { customerId: customer.id })}
       />
-      <Button
+      <EnterButton
         grow
         large
         label={t('attach')}

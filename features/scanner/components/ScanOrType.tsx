@@ -1,8 +1,8 @@
 import { codeSchema } from '@pumpside/domain/fields';
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@/shared/components/Button';
 import { Column, Row } from '@/shared/components/Stack';
@@ -35,6 +35,11 @@ export function ScanOrType({ label, submitLabel, onCode, busy, cameraOff, childr
   const inFront = useInFront();
   const [hasCamera, setHasCamera] = useState(true);
   const { control, handleSubmit, reset, setFocus } = useZodForm(formSchema, { code: '' });
+  // On a touch screen, focusing the field would put a keyboard over the camera.
+  useEffect(() => {
+    if (!busy && !cameraOff && Platform.OS === 'web' && !matchMedia('(pointer: coarse)').matches) setFocus('code');
+  }, [busy, cameraOff, setFocus]);
+
   const submit = handleSubmit(({ code }) => void onCode(code));
 
   const scanned = useStableCallback((code: string) => {

@@ -60,6 +60,7 @@ export function BindForm(): ReactNode {
         name="deviceName"
         label={t('bind.deviceName')}
         hint={t('bind.deviceNameHint')}
+        autoFocus={station !== null}
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
