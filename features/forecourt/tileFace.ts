@@ -72,8 +72,11 @@ function liveFace({ status, sale, obstacle }: PumpTile, live: NonNullable<PumpTi
   const onAccount = sale && isDispense(sale) && (sale.accountUse?.plate ?? t('tile.account'));
   const detail = (...parts: Parameters<typeof dotted>): string => (obstacle === 'unreachable' ? t('tile.unreachable') : dotted(...parts));
 
-  if (status === 'error')
-    return { figure: live.volume > 0 ? format.amount(live.amount) : undefined, detail: t(`fault.${live.fault ?? 'pumpFault'}`) };
+  if (status === 'error') {
+    const fault = t(`fault.${live.fault ?? 'pumpFault'}`);
+    if (live.volume > 0) return { figure: format.amount(live.amount), detail: fault };
+    return sale && netPaid(sale) > 0 ? { figure: preset, detail: dotted(t('tile.prepaid'), fault) } : { detail: fault };
+  }
   if (status === 'authorized') {
     const waited = sale?.fueling ? Math.max(0, Date.parse(now) - Date.parse(sale.fueling.authorizedAt)) : null;
     const terms = onAccount || (line?.presetValue && t('tile.prepaid'));

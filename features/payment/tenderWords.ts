@@ -36,7 +36,7 @@ interface EntryWords {
   quick: { label: string; value: string }[];
 }
 
-export function entryWords({ method, due, figure, pointsCap, offer }: TenderForm, t: Translate, format: Format): EntryWords {
+export function entryWords({ method, due, figure, pointsCap }: TenderForm, t: Translate, format: Format): EntryWords {
   if (method === 'points') {
     const count = Math.min(figure ?? 0, pointsCap);
     return {
@@ -50,13 +50,15 @@ export function entryWords({ method, due, figure, pointsCap, offer }: TenderForm
   }
   const left = due - (figure ?? due);
   const choice = (label: string, amount: number): EntryWords['quick'][number] => ({ label, value: decimalText(amount, 2) });
-  const most = method === 'account' ? (offer?.payable ?? 0) : due;
+  const quick = {
+    cash: [choice(t('quick.exact'), due), ...likelyCash(due).map(amount => choice(format.quantity(amount), amount))],
+    card: [choice(t('quick.all'), due), choice(t('quick.half'), Math.ceil(due / 2))],
+    // Its vehicles take that row.
+    account: [],
+  }[method];
   return {
     hint: left > 0 ? t('leaves', { amount: left }) : method === 'cash' ? t('change', { amount: -left }) : left < 0 ? t('tooMuch') : '',
     action: method === 'card' ? t('card.start') : left > 0 ? t('takePart', { amount: figure }) : t('confirm'),
-    quick:
-      method === 'cash'
-        ? [choice(t('quick.exact'), due), ...likelyCash(due).map(amount => choice(format.quantity(amount), amount))]
-        : [choice(t('quick.all'), most), choice(t('quick.half'), Math.min(most, Math.ceil(due / 2)))],
+    quick,
   };
 }

@@ -31,7 +31,18 @@ interface Props {
   children?: ReactNode;
 }
 
-export function AmountEntry({ label, value, onChange, onSubmit, unit = 'money', hint, error, quick, action, children }: Props): ReactNode {
+export function AmountEntry({
+  label,
+  value,
+  onChange,
+  onSubmit,
+  unit = 'money',
+  hint,
+  error,
+  quick = [],
+  action,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { compact } = useLayout();
@@ -70,7 +81,7 @@ export function AmountEntry({ label, value, onChange, onSubmit, unit = 'money', 
           {problem || hint || ' '}
         </Text>
       </Column>
-      {quick && (
+      {quick.length > 0 && (
         <Row>
           {quick.map(choice => (
             <Button key={choice.label} variant="outline" grow label={choice.label} onPress={() => onChange(choice.value)} />

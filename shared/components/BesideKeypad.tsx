@@ -9,11 +9,11 @@ export function BesideKeypad({ keypad, action, children }: { keypad: ReactNode; 
   const gap = compact ? 'xs' : 'sm';
   return (
     <Column gap={short ? 'md' : gap} style={short && styles.sideBySide}>
-      <Column gap={gap} grow={short} justify="center">
+      <Column gap={gap} justify="center" style={short && styles.content}>
         {children}
         {short && action}
       </Column>
-      <Column grow={short}>
+      <Column style={short && styles.keypad}>
         {keypad}
         {!short && action}
       </Column>
@@ -21,4 +21,4 @@ export function BesideKeypad({ keypad, action, children }: { keypad: ReactNode; 
   );
 }
 
-const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' }, content: { flex: 5 }, keypad: { flex: 3 } });

@@ -10,6 +10,8 @@ import { Row } from './Stack';
 export interface PanelProps {
   title: string;
   onClose(): void;
+  /** A button beside the title, where it takes no room from the content. */
+  action?: ReactNode;
   /** Pinned under the content, in a row: give its buttons `grow`. */
   footer?: ReactNode;
   /** False when the content is a list that scrolls by itself. It then has no padding. */
@@ -18,7 +20,15 @@ export interface PanelProps {
 }
 
 /** The inside of a sheet or a dialog. */
-export function Panel({ title, onClose, footer, scroll = true, style, children }: PanelProps & { style: StyleProp<ViewStyle> }): ReactNode {
+export function Panel({
+  title,
+  onClose,
+  action,
+  footer,
+  scroll = true,
+  style,
+  children,
+}: PanelProps & { style: StyleProp<ViewStyle> }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={style}>
@@ -26,6 +36,7 @@ export function Panel({ title, onClose, footer, scroll = true, style, children }
         <Heading variant="title" grow numberOfLines={2}>
           {title}
         </Heading>
+        {action ? <View style={styles.action}>{action}</View> : null}
         <IconButton icon="close" label={t('close')} onPress={onClose} />
       </Row>
       <CrashGuard onLeave={onClose}>
@@ -44,6 +55,7 @@ export function Panel({ title, onClose, footer, scroll = true, style, children }
 
 const styles = StyleSheet.create({
   header: { paddingLeft: space.md, paddingRight: space.xs },
+  action: { maxWidth: '55%', marginBottom: space.xs },
   content: { gap: 12, paddingHorizontal: space.md, paddingVertical: space.xs },
   footer: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: space.xs },
 });

@@ -29,7 +29,7 @@ export function TopUpAmount({ balance, typed, onType, steps, children }: Props):
     </>
   );
   return (
-    <Page width={short ? 'page' : 'dialog'} footer={footer}>
+    <Page centred width={short ? 'page' : 'dialog'} footer={footer}>
       <AmountEntry
         label={t('topUp.amount')}
         value={typed}

@@ -12,7 +12,7 @@ import { useLayout } from '@/shared/hooks/useLayout';
 import type { TopUpSteps } from '../hooks/useTopUp';
 
 export function TopUpCash({ amount, steps }: { amount: Cents; steps: TopUpSteps }): ReactNode {
-  const { t } = useTranslation(['accounts', 'common']);
+  const { t } = useTranslation(['accounts', 'common', 'payment']);
   const format = useFormat();
   const { short } = useLayout();
   const [typed, setTyped] = useState(decimalText(amount, 2));
@@ -26,7 +26,7 @@ export function TopUpCash({ amount, steps }: { amount: Cents; steps: TopUpSteps 
     </>
   );
   return (
-    <Page width={short ? 'page' : 'dialog'} footer={footer}>
+    <Page centred width={short ? 'page' : 'dialog'} footer={footer}>
       <AmountEntry
         label={t('topUp.given')}
         value={typed}
@@ -35,7 +35,10 @@ export function TopUpCash({ amount, steps }: { amount: Cents; steps: TopUpSteps 
           setTyped(text);
         }}
         onSubmit={confirm}
-        quick={likelyCash(amount).map(value => ({ label: format.quantity(value), value: decimalText(value, 2) }))}
+        quick={[amount, ...likelyCash(amount)].map(value => ({
+          label: value === amount ? t('payment:quick.exact') : format.quantity(value),
+          value: decimalText(value, 2),
+        }))}
         hint={given < amount ? t('refusal.cashShort', { amount }) : t('topUp.change', { amount: given - amount })}
         error={steps.error}
       >

@@ -6,8 +6,8 @@ import { useCustomerCard } from '@/features/loyalty/hooks/useCustomerCard';
 import { CardQuestion } from '@/features/payment/components/CardQuestion';
 import { ReceiptPane } from '@/features/receipts/screens/ReceiptPane';
 import { KeyboardScanner } from '@/features/scanner/components/KeyboardScanner';
-import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
+import { EnterButton } from '@/shared/components/EnterButton';
 import { Loaded } from '@/shared/components/Loaded';
 import { MoneyBanner } from '@/shared/components/MoneyBanner';
 import { Notice } from '@/shared/components/Notice';
@@ -76,12 +76,12 @@ export function TopUpScreen({ route: { params }, navigation }: ScreenProps<'TopU
 }
 
 function ToppedUp({ topUp: { id, amount, cashGiven }, onDone }: { topUp: TopUp; onDone(): void }): ReactNode {
-  const { t } = useTranslation(['accounts', 'common']);
+  const { t } = useTranslation(['accounts', 'common', 'sell']);
   const change = (cashGiven ?? amount) - amount;
   return (
-    <Page width="dialog" footer={<Button grow large label={t('common:done')} onPress={onDone} />}>
+    <Page width="dialog" footer={<EnterButton grow large label={t('common:done')} onPress={onDone} />}>
       <Notice tone="success" message={t('topUp.added', { amount })} />
-      {change > 0 && <MoneyBanner label={t('topUp.giveChange')} amount={change} tone="refund" icon="cash-refund" />}
+      {change > 0 && <MoneyBanner label={t('sell:outcome.change')} amount={change} tone="refund" icon="hand-coin-outline" />}
       <ReceiptPane subjectId={id} />
     </Page>
   );

@@ -1,4 +1,4 @@
-import { parseDecimal } from '@pumpside/domain/decimal';
+import { decimalText, parseDecimal } from '@pumpside/domain/decimal';
 import { paymentStarted } from '@pumpside/domain/sale/cartEvents';
 import type { FuelOrder } from '@pumpside/domain/sale/draft';
 import { refuse } from '@pumpside/domain/sale/refuse';
@@ -29,6 +29,14 @@ export interface FuelOrderForm extends FuelChoice {
   place(): Promise<Sale>;
 }
 
+/** Correcting the amount of a preset must not also put its grade back to the first. */
+function presetInCart(draft: Sale | undefined, grades: PumpGrade[]): Partial<FuelChoice> {
+  const line = draft && fuelLineOf(draft);
+  const grade = grades.find(({ id }) => id === line?.nozzleId);
+  if (!grade || !line?.presetMode || !line.presetValue) return {};
+  return { nozzleNo: grade.nozzleNo, mode: line.presetMode, text: decimalText(line.presetValue, 2) };
+}
+
 /** A lifted nozzle means a driver who wants to fill up with that grade, and who is not the customer at the counter. */
 export function useFuelOrder(grades: PumpGrade[], liftedNozzleNo: number | null): FuelOrderForm {
   const { cart, fueling, saleBook } = useServices();
@@ -38,6 +46,7 @@ export function useFuelOrder(grades: PumpGrade[], liftedNozzleNo: number | null)
     mode: liftedNozzleNo === null ? 'amount' : 'fill',
     text: '',
     withCart: liftedNozzleNo === null && draft?.lines.length === 0,
+    ...presetInCart(draft, grades),
   });
   const grade = grades.find(({ nozzleNo }) => nozzleNo === choice.nozzleNo);
   const canTakeCart = draft !== undefined && !fuelLineOf(draft) && !paymentStarted(draft);

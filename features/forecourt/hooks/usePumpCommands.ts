@@ -1,5 +1,6 @@
 import type { Centilitres } from '@pumpside/domain/money';
 import { Refusal } from '@pumpside/domain/refusal';
+import { refuse } from '@pumpside/domain/sale/refuse';
 import type { Sale } from '@pumpside/domain/sale/sale';
 import { useMemo } from 'react';
 import { useServices } from '@/shared/hooks/useServices';
@@ -31,6 +32,8 @@ export function usePumpCommands(): PumpCommands {
       writeOff: (saleId, details) => approved(() => unpaidFills.writeOff(saleId, details)),
       typeIn: reading => approved(() => unpaidFills.typeIn(reading)),
       async release(pumpNo, reading) {
+        // The reading comes before the PIN, so that the supervisor approves once, and approves the figure.
+        if (reading === undefined && stalledFills.needsReading(pumpNo)) refuse('readingNeeded');
         const { sale } = pumpBoard.tile(pumpNo);
         await approved(() => stalledFills.release(pumpNo, reading));
         return sale ? saleBook.find(sale.id) : undefined;

@@ -56,6 +56,8 @@ export function FuelOrderSheet({ tile: { pumpNo, liftedNozzleNo, obstacle }, onP
     onClose();
     navigation.navigate('AccountDispense', { pumpNo, nozzleId: order.grade?.id });
   };
+  const onAccount = card && card.accounts.length > 0 && <Button label={t('order.chargeAccount')} onPress={chargeAccount} />;
+
   // This till's own authorization makes the pump busy a moment before the sheet closes.
   const blocked = !place.busy && obstacle && t(`obstacle.${obstacle}`);
   const unready = blocked || (!quote.sale && t(mode === 'amount' ? 'order.amountNeeded' : 'order.litresNeeded'));
@@ -85,11 +87,8 @@ export function FuelOrderSheet({ tile: { pumpNo, liftedNozzleNo, obstacle }, onP
     );
 
   return (
-    <Sheet title={t('pump', { pump: pumpNo })} onClose={onClose} footer={footer}>
+    <Sheet title={t('pump', { pump: pumpNo })} onClose={onClose} action={onAccount} footer={footer}>
       <Notice message={place.error} />
-      {card && card.accounts.length > 0 && (
-        <Button variant="outline" icon="truck-outline" label={t('order.chargeAccount')} onPress={chargeAccount} />
-      )}
       {mode === 'fill' ? (
         <BesideKeypad keypad={<FillUpNote order={order} onSubmit={() => place.run(onClose)} />}>
           <FuelChoices grades={grades} order={order} />

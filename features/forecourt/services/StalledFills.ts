@@ -48,7 +48,7 @@ export class StalledFills {
    * If the controller cannot give one, this refuses with `readingNeeded` until the supervisor passes what the pump shows.
    */
   async release(pumpNo: number, reading?: Centilitres): Promise<void> {
-    const { db, controller, operators, nozzleBook, saleBook, recorder } = this.deps;
+    const { db, controller, operators, nozzleBook, recorder } = this.deps;
     const supervisor = actorOf(operators.require('supervisor'));
     const stalled = ({ state }: Pick<NozzleRun, 'state'>): boolean => needsRelease(state, controller.store.getState().link === 'connected');
     const own = nozzleBook.runs.find(run => run.pumpNo === pumpNo && stalled(run));
@@ -56,8 +56,7 @@ export class StalledFills {
     if (!failed || !stalled(failed)) refuse('notInError');
 
     if (own) {
-      const waiting = own.closedOn === null && saleBook.authorizedAs(own.authorizationId)?.state === 'awaitingFuel';
-      const outcome = waiting ? await this.finalOutcome(own, supervisor, reading) : null;
+      const outcome = this.awaitsFuel(own) ? await this.finalOutcome(own, supervisor, reading) : null;
       await db.write(async tx => {
         const run = nozzleBook.active(own.authorizationId);
         if (run && !stalled(run)) refuse('fuelStarted');
@@ -68,6 +67,16 @@ export class StalledFills {
       // This till's own release is stored, and reaches the bridge on the next connection.
       if (!own || !(error instanceof ControllerUnreachable)) throw error;
     });
+  }
+
+  /** Whether it is already certain that `release` will want a reading. */
+  needsReading(pumpNo: number): boolean {
+    const { controller, nozzleBook } = this.deps;
+    return controller.store.getState().link !== 'connected' && nozzleBook.runs.some(run => run.pumpNo === pumpNo && this.awaitsFuel(run));
+  }
+
+  private awaitsFuel(run: NozzleRun): boolean {
+    return run.closedOn === null && this.deps.saleBook.authorizedAs(run.authorizationId)?.state === 'awaitingFuel';
   }
 
   private async finalOutcome(run: NozzleRun, typedBy: Actor, reading: Centilitres | undefined): Promise<Outcome> {

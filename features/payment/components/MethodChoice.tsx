@@ -8,9 +8,9 @@ import { useLayout } from '@/shared/hooks/useLayout';
 import { space } from '@/shared/theme/tokens';
 import type { Method } from '../hooks/useTender';
 
-/** Each method is as wide as its words need, since equal quarters of a phone cannot hold the reason why one is unavailable. */
+/** On a phone each method is as wide as its words need, since equal quarters cannot hold the reason why one is unavailable. */
 export function MethodChoice({ label, options, value: chosen, onChange }: ChoicesProps<Method>): ReactNode {
-  const { short } = useLayout();
+  const { wide, short } = useLayout();
   const available = options.flatMap(({ value, disabledReason }) => (disabledReason ? [] : value));
   useArrowKeys('across', available, chosen ?? 'cash', onChange);
   return (
@@ -21,7 +21,7 @@ export function MethodChoice({ label, options, value: chosen, onChange }: Choice
           role="radio"
           selected={value === chosen}
           onPress={() => onChange(value)}
-          style={[styles.method, value === chosen && styles.chosen]}
+          style={[styles.method, wide && !short && styles.quarter, value === chosen && styles.chosen]}
           {...face}
         />
       ))}
@@ -31,5 +31,6 @@ export function MethodChoice({ label, options, value: chosen, onChange }: Choice
 
 const styles = StyleSheet.create({
   method: { flexGrow: 1, flexShrink: 1, minWidth: 52, paddingHorizontal: 2, paddingVertical: space.xs },
+  quarter: { flexBasis: 0 },
   chosen: { paddingHorizontal: 1, paddingVertical: space.xs - 1 },
 });

@@ -3,8 +3,10 @@ import { isPrepaid } from '@pumpside/domain/sale/paymentEvents';
 import type { Sale } from '@pumpside/domain/sale/sale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/shared/components/Button';
 import { KeyValue } from '@/shared/components/KeyValue';
-import { Notice } from '@/shared/components/Notice';
+import { Column, Row } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { dotted } from '@/shared/locales/phrases';
 
@@ -19,13 +21,16 @@ export function PaymentSummary({ sale, onUndo }: { sale: Sale; onUndo(): unknown
   const points = sale.pointsRedeemed > 0 ? [t('paidBy', { method: t('method.points'), amount: sale.pointsRedeemed })] : [];
   const paid = dotted(...points, ...parts);
   return (
-    <>
-      <Notice
-        tone="success"
-        message={paid}
-        action={parts.length > 0 && !isPrepaid(sale) ? { label: t('undo'), onPress: onUndo } : undefined}
-      />
-      <KeyValue variant="subtitle" label={t(paid ? 'leftToPay' : 'toPay')} value={format.money(outstanding(sale))} testID="left-to-pay" />
-    </>
+    <Row>
+      <Column gap="none" grow>
+        <KeyValue variant="subtitle" label={t(paid ? 'leftToPay' : 'toPay')} value={format.money(outstanding(sale))} testID="left-to-pay" />
+        {paid ? (
+          <Text role="status" variant="small" tone="success">
+            {paid}
+          </Text>
+        ) : null}
+      </Column>
+      {parts.length > 0 && !isPrepaid(sale) && <Button variant="outline" label={t('undo')} onPress={onUndo} />}
+    </Row>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { sumOf } from '@pumpside/domain/sale/balance';
 import { Button } from '@/shared/components/Button';
 import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
+import { EnterButton } from '@/shared/components/EnterButton';
 import { KeyValue } from '@/shared/components/KeyValue';
 import { Notice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
@@ -35,12 +36,13 @@ export function RefundSheet({ sale, refund, onOpenPump, onClose }: Props): React
   const leave = useAction(() => payment.leaveRefundUnclaimed(sale.id));
   const toCard = refund.method === 'card';
   const confirm = (): unknown => (toCard ? handleSubmit(({ code }) => give.run(code))() : give.run(null));
+  const otherWays = sumOf(sale.refunds) - refund.amount;
   const pump = sale.settlement === 'refundDue' ? sale.fueling?.pumpNo : undefined;
 
   const footer = (
     <>
       <Button grow large variant="outline" label={t('refund.unclaimed')} onPress={() => setLeaving(true)} />
-      <Button grow large label={t(toCard ? 'refund.cardDone' : 'refund.cashDone')} busy={give.busy} onPress={confirm} />
+      <EnterButton grow large label={t(toCard ? 'refund.cardDone' : 'refund.cashDone')} busy={give.busy} onPress={confirm} />
     </>
   );
   return (
@@ -54,9 +56,10 @@ export function RefundSheet({ sale, refund, onOpenPump, onClose }: Props): React
         />
         {pump !== undefined && (
           <Column gap="xs">
-            <KeyValue label={t('refund.paid')} value={format.amount(sumOf(sale.payments))} />
             <KeyValue label={t('refund.pumped', { pump })} value={format.litres(fuelLineOf(sale)?.quantity ?? 0)} />
-            <KeyValue label={t('refund.total')} value={format.amount(sale.total)} />
+            <KeyValue label={t('refund.paid')} value={format.amount(sumOf(sale.payments))} />
+            <KeyValue label={t('refund.total')} value={format.amount(-sale.total)} />
+            {otherWays > 0 && <KeyValue label={t('refund.otherWays')} value={format.amount(-otherWays)} />}
           </Column>
         )}
         {toCard && (
@@ -65,6 +68,7 @@ export function RefundSheet({ sale, refund, onOpenPump, onClose }: Props): React
             name="code"
             label={t('card.code')}
             hint={t('card.codeHint')}
+            autoFocus
             autoCapitalize="characters"
             onSubmitEditing={confirm}
           />

@@ -25,6 +25,8 @@ export const SaleRow = memo(function SaleRow({ sale, selected, onOpen }: Props):
   const settled = 'syncState' in sale;
   const [name, lineCount] = settled ? [sale.firstLine, sale.lineCount] : [sale.lines[0]?.name, sale.lines.length];
   const method = sale.payMethod && sale.payMethod !== 'points' && t(`receipts:method.${sale.payMethod}`);
+  // Until an account's fill ends, its total is only the most that it may take.
+  const priced = settled || sale.state !== 'awaitingFuel' || sale.payments.length > 0;
   const facts = settled ? [sale.receiptNumber, format.time(sale.settledAt), method] : [t('pump', { pump: sale.fueling?.pumpNo }), method];
 
   return (
@@ -33,7 +35,7 @@ export const SaleRow = memo(function SaleRow({ sale, selected, onOpen }: Props):
         <Text grow numberOfLines={1}>
           {lineCount > 1 ? t('list.andMore', { name, count: lineCount - 1 }) : (name ?? t('list.noFuel'))}
         </Text>
-        {(settled || sale.total > 0) && (
+        {priced && (
           <Text variant="strong" muted={sale.state === 'voided'} style={sale.state === 'voided' && styles.struck}>
             {format.amount(sale.total)}
           </Text>

@@ -35,7 +35,7 @@ export const ForecourtPane = memo(function ForecourtPane({ flow, onPick }: { flo
 
   return (
     <View style={styles.pane}>
-      <LiveStatus flow={flow} keyboard={wide && Platform.OS === 'web'} />
+      <LiveStatus flow={flow} keyboard={wide && !short && Platform.OS === 'web'} />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: margin }}>
         <PumpGrid
           width={width - insets.left - insets.right - 2 * margin - (wide ? sideWidth : 0)}

@@ -22,7 +22,10 @@ export function SettingsScreen({ sections }: { sections: SettingsSection[] }): R
   const sideBySide = useSideBySide();
   const role = useOperator()?.role ?? 'cashier';
   const has = { device: useSession(({ device }) => device !== null), shift: useShift() !== null, password: true };
-  const listed = sections.filter(section => hasRole(role, section.role) && (section.needs ?? []).every(need => has[need]));
+  // A cashier at the end of the day looks for the close, and must learn there who can make it.
+  const listed = sections.filter(
+    section => (hasRole(role, section.role) || section.group === 'shift') && (section.needs ?? []).every(need => has[need])
+  );
 
   useRefreshOnReturn();
   const { params } = useRoute<RouteProp<TabParams, 'Settings'>>();

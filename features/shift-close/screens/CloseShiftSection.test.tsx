@@ -1,7 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fill, see, tap, usePhone } from '@/test/screens/usePhone';
+import { LOGINS } from '@/dev/logins';
+import { fill, keyIn, see, tap, usePhone } from '@/test/screens/usePhone';
 
 const phone = usePhone();
+
+test('a cashier who looks for the close is led to a supervisor', async () => {
+  await phone.open();
+  await tap('Settings', 'tab');
+  await tap('Close shift');
+  await see('This needs a supervisor');
+  expect(screen.queryByLabelText('Counted cash')).toBeNull();
+
+  await tap('Switch operator');
+  await tap(LOGINS.supervisor.displayName, 'radio');
+  await keyIn(LOGINS.supervisor.pin);
+  await screen.findByLabelText('Counted cash');
+});
 
 test('a supervisor voids one of two sales, closes the shift 0.50 over and prints the Z-report', async () => {
   const till = await phone.open({ as: 'supervisor' });

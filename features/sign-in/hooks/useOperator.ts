@@ -22,6 +22,11 @@ export function usePasswordFresh(): boolean {
 }
 
 /** An unbound device has no lock. */
+export function useLock(): (() => void) | undefined {
+  const { operators } = useServices();
+  return useSession(({ device }) => device !== null) ? () => operators.lock() : undefined;
+}
+
 export function useLocked(): boolean {
   const bound = useSession(({ device }) => device !== null);
   return useStore(useServices().operators.store, till => till.locked) && bound;

@@ -2,7 +2,7 @@ import type { Role } from '@pumpside/domain/staff';
 import { Activity, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/shared/components/EmptyState';
-import { useHasRole, useLocked, usePasswordFresh } from '../hooks/useOperator';
+import { useHasRole, useLock, useLocked, usePasswordFresh } from '../hooks/useOperator';
 import { PasswordPrompt } from './PasswordPrompt';
 
 interface Props {
@@ -17,7 +17,12 @@ export function AccessGate({ role, needsPassword, frame = content => content, ch
   const { t } = useTranslation('sign-in');
   const locked = useLocked();
   const open = usePasswordFresh() || !needsPassword;
-  if (!useHasRole(role)) return frame(<EmptyState icon="lock-outline" title={t('gate.denied')} message={t('gate.deniedHelp')} />);
+  const lock = useLock();
+  const action = lock && { label: t('gate.switch'), onPress: lock };
+  if (!useHasRole(role))
+    return frame(
+      <EmptyState icon="account-key-outline" title={t(role === 'admin' ? 'gate.needsAdmin' : 'gate.needsSupervisor')} action={action} />
+    );
   // Content that is only hidden keeps a half-filled form through an idle lock, and runs no query meanwhile.
   return (
     <>

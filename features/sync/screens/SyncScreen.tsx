@@ -17,7 +17,8 @@ import { SyncSummary } from './SyncSummary';
 
 /** Out of sight it draws nothing, so that it does not read the queue again after every sale. */
 export function SyncScreen(): ReactNode {
-  return <Screen>{useIsFocused() && <SyncQueue />}</Screen>;
+  const { t } = useTranslation();
+  return <Screen title={t('tab.Sync')}>{useIsFocused() && <SyncQueue />}</Screen>;
 }
 
 function SyncQueue(): ReactNode {
