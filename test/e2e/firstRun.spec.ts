@@ -33,6 +33,8 @@ test('management: from an empty database to a synced fleet sale by an invited ca
     await till.signIn(OWNER);
     await fill({ 'Station name': 'Hill Road', Currency: 'EUR', 'Tax rate': '19', 'Time zone': 'Europe/Berlin' });
     await till.bind();
+    await expect(page.getByRole('heading', { name: 'Choose a PIN' })).toBeVisible();
+    await till.checkScreen('new-pin');
     await choosePin('4821');
   });
 

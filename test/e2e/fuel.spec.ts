@@ -68,7 +68,9 @@ test('a prepay that stops early goes back the way it came, or stays unclaimed', 
 
   await till.prepay({ pump: 3, amount: '10' });
   await till.atPump(3, 'Cancel fuel');
-  await till.tap('Unclaimed', 'Leave unclaimed');
+  await till.tap('Unclaimed');
+  await till.checkScreen('leave-unclaimed');
+  await till.tap('Leave unclaimed');
   expect(await till.nextSale()).toMatch(/Left unclaimed\s+€10\.00/);
   expect(pumps.pump(3).state).toBe('idle');
   await expectSales(server, { cash: 3454 }, { card: 1799 }, { total: 0, settlement: 'refundUnclaimed' });

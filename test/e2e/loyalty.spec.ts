@@ -110,6 +110,7 @@ test("a customer's card: enrolling, coupons, activity and a replacement", async 
   await expect(page.getByRole('alert')).toContainText('Another customer has this phone number');
   await till.checkScreen('enrol');
   await loyalty.back();
+  await till.checkScreen('discard');
   await loyalty.button('Keep editing').click();
   await loyalty.field('Phone').fill('202-555-0199');
   await loyalty.button('Enrol').click();
@@ -125,7 +126,9 @@ test("a customer's card: enrolling, coupons, activity and a replacement", async 
   await till.checkScreen('card');
   await loyalty.button(`Add coupon ${COUPONS.singleUse}`).click();
   await loyalty.button('Replace lost card').click();
+  await till.checkScreen('replace-card');
   await loyalty.button('Replace card').click();
+  await till.checkScreen('approval');
   await till.approve();
   const newCode = await page.getByTestId('card-code').innerText();
   await loyalty.button('Done').click();

@@ -57,7 +57,9 @@ test('a refund is collected later, voided fuel is paid again, and a card refund 
   await sales.openSale('Refund left');
   await expect(sales.button('Pay it out')).toBeVisible();
   await till.checkScreen('sale-detail');
-  for (const name of ['Pay it out', 'Pay out']) await sales.button(name).click();
+  await till.tap('Pay it out');
+  await till.checkScreen('refund-claim');
+  await till.tap('Pay out');
   await expect(page.getByText('The refund of €2.01 was paid out')).toBeVisible();
 
   for (const name of ['Void', 'Void sale']) await sales.button(name).click();

@@ -125,6 +125,9 @@ test('session: from Sign-in through the device settings to signing out', async (
   await till.bind();
   await expect(page.getByRole('radio')).toHaveCount(3);
   await till.checkScreen('pin');
+  await till.tap('New here, or forgot your PIN?');
+  await till.checkScreen('pin-reset');
+  await till.tap('Close');
   await till.unlock('cashier');
   await till.checkScreen('shift-open');
 

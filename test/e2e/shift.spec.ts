@@ -190,11 +190,15 @@ test('shift: it cannot close while a nozzle is authorized or fueling, or its fil
   await shift.button('Take an X-report').click();
   await expect(page.getByRole('main')).toContainText('Takings€17.99');
   expect((await rowsIn(page.getByRole('main'))).join()).not.toMatch(/117\.99|Expected cash/);
+  await till.checkScreen('x-report');
   await shift.button('Done').click();
 
   await shift.openSection('Close shift');
   await shift.typeCount('1,234');
   await expect(page.getByText('Enter a number such as 20.00')).toBeVisible();
+  await shift.typeCount('11799');
+  await till.checkScreen('close-question');
+  await till.tap('Count again');
   await shift.close('117.99');
   await shift.button('Done').click();
 

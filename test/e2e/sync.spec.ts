@@ -42,6 +42,7 @@ test("acceptance 9: a sale refused five times shows as failed with the server's 
   await till.checkScreen('sync-failed');
 
   await page.getByRole('button', { name: 'Accept at our loss' }).click();
+  await till.checkScreen('accept-loss');
   await page.getByRole('button', { name: 'Accept the loss' }).click();
   await till.approve();
   await expect(page.getByText('Everything is synced')).toBeVisible();

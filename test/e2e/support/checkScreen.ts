@@ -50,9 +50,10 @@ async function expectNoAxeViolation(page: Page, name: string) {
 
 /**
  * Fails the test, without ending it, on an axe violation or on text clipped at any of the four sizes.
+ * `reopen` is for a dialog that a change of layout closes.
  * When SCREENSHOTS names a folder, it also checks the dark theme and saves a picture of each size in each theme.
  */
-export async function checkScreen(page: Page, name: string) {
+export async function checkScreen(page: Page, name: string, reopen?: () => Promise<unknown>) {
   const folder = process.env.SCREENSHOTS;
   const own = page.viewportSize();
   for (const colorScheme of folder ? (['dark', 'light'] as const) : (['light'] as const)) {
@@ -60,11 +61,13 @@ export async function checkScreen(page: Page, name: string) {
     for (const [size, viewport] of Object.entries(SIZES)) {
       await page.setViewportSize(viewport);
       await atRest(page);
+      await reopen?.();
       if (folder) await page.screenshot({ path: join(folder, `${name}-${size}-${colorScheme}.png`) });
       expect.soft(await page.evaluate(clippedTexts), `Text clipped on ${name} at ${size} size`).toEqual([]);
     }
     await page.setViewportSize(own);
     await atRest(page);
+    await reopen?.();
     await expectNoAxeViolation(page, `${name} (${colorScheme})`);
   }
 }

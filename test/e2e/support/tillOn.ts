@@ -17,7 +17,7 @@ export function tillOn(page: Page) {
     page,
     ...screens,
     ...sellTab(page),
-    checkScreen: (name: string) => checkScreen(page, name),
+    checkScreen: (name: string, reopen?: () => Promise<unknown>) => checkScreen(page, name, reopen),
 
     /** From a fresh install to the Sell tab. */
     async setUp({ name = 'Till 1', as = 'cashier', float = '100' } = {}) {
