@@ -129,6 +129,7 @@ test('forecourt: a finished that arrives after release goes to review and touche
   await till.checkScreen('review');
   await till.tap('Close with a note');
   await till.fill('Note', 'The display was misread');
+  await till.checkScreen('review-note');
   await till.tap('Close item');
   await expect(till.page.getByText('Nothing to review')).toBeVisible();
   await expectSales(server, { fuel_volume: 3000 }, { fuel_volume: 500 });

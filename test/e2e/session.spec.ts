@@ -113,6 +113,14 @@ test('session: a second tab says that the till is open elsewhere, and takes over
   await expect(second.page.getByRole('tab', { name: 'Sell' })).toBeVisible();
 });
 
+test('session: a first password must be replaced', async ({ freshTill: till, page, server }) => {
+  await server.query(`update employee set must_change_password = true where id = 'admin'`);
+  await page.goto('/');
+  await till.signIn('admin');
+  await expect(page.getByRole('textbox', { name: 'Repeat the new password' })).toBeVisible();
+  await till.checkScreen('new-password');
+});
+
 test('session: from Sign-in through the device settings to signing out', async ({ freshTill: till, page }) => {
   test.slow();
   await page.goto('/');

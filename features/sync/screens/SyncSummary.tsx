@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { Notice } from '@/shared/components/Notice';
@@ -32,11 +33,20 @@ export function SyncSummary(): ReactNode {
               {t('lastSync')}
             </Text>
             <Text variant="strong">{pulledAt ? format.age(pulledAt, now) : t('never')}</Text>
-            {pulledAt !== null && (
-              <Text variant="small" muted>
-                {format.dateTime(pulledAt)}
-              </Text>
-            )}
+            <View style={styles.detail}>
+              {progress && (
+                <Progress
+                  label={t(`progress.${progress.direction}`, { done: format.count(progress.done), total: format.count(progress.total) })}
+                  done={progress.done}
+                  total={progress.total}
+                />
+              )}
+              {!progress && pulledAt !== null && (
+                <Text variant="small" muted>
+                  {format.dateTime(pulledAt)}
+                </Text>
+              )}
+            </View>
           </Column>
           <Button
             icon="sync"
@@ -46,13 +56,6 @@ export function SyncSummary(): ReactNode {
             onPress={syncNow.run}
           />
         </Row>
-        {progress && (
-          <Progress
-            label={t(`progress.${progress.direction}`, { done: format.count(progress.done), total: format.count(progress.total) })}
-            done={progress.done}
-            total={progress.total}
-          />
-        )}
       </Card>
       {online ? (
         <Notice message={error !== null && errorText(error)} />
@@ -62,3 +65,6 @@ export function SyncSummary(): ReactNode {
     </Column>
   );
 }
+
+// The progress takes the date's place and room, so that a round of sync moves no button beneath it.
+const styles = StyleSheet.create({ detail: { minHeight: 32 } });
