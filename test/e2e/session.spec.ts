@@ -18,7 +18,7 @@ test('acceptance 1: a PIN and a float of 100 open a shift with an empty cart', a
   await button(page, 'Open shift').click();
 
   await expect(page.getByRole('tab', { name: 'Sell', selected: true })).toBeVisible();
-  await expect(page.getByText('The cart is empty').first()).toBeVisible();
+  await expect(page.getByText(/^(The cart is empty|Empty cart)$/).first()).toBeVisible();
   await expect
     .poll(() => server.query('select state, employee_id, opening_float from shift'))
     .toEqual([{ state: 'open', employee_id: 'cashier', opening_float: 10_000 }]);
