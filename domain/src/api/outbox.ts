@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { nozzleMappingSchema, stationSchema } from '../catalogue';
 import { goodsReturnSchema, voidSchema } from '../counter/corrections';
 import { cashMovementSchema, shiftSchema } from '../counter/shift';
-import { instantSchema, noteSchema, uuidSchema } from '../fields';
+import { idSchema, instantSchema, noteSchema, uuidSchema } from '../fields';
 import { reviewItemSchema } from '../forecourt/review';
 import { topUpSchema } from '../loyalty/topUp';
 import { saleSchema } from '../sale/sale';
@@ -12,9 +12,12 @@ import { actorSchema } from '../staff';
 const lossAcceptanceSchema = z.object({ itemId: uuidSchema, note: noteSchema, approvedBy: actorSchema, at: instantSchema });
 
 /** The controller's address and the nozzle mapping, which a station's tills share. */
-export const forecourtSetupSchema = stationSchema
-  .pick({ controllerHost: true, controllerPort: true, controllerTls: true })
-  .extend({ nozzles: z.array(nozzleMappingSchema).max(720), approvedBy: actorSchema });
+export const forecourtSetupSchema = stationSchema.pick({ controllerHost: true, controllerPort: true, controllerTls: true }).extend({
+  nozzles: z.array(nozzleMappingSchema).max(720),
+  /** The only nozzles to change, since the rest of an offline till's mapping may be out of date. Without it, all are. */
+  remapped: z.array(idSchema).max(720).optional(),
+  approvedBy: actorSchema,
+});
 export type ForecourtSetup = z.infer<typeof forecourtSetupSchema>;
 
 const envelope = z.object({

@@ -64,3 +64,16 @@ test('a nozzle is remapped for every till, by a supervisor, and only when it is 
   await eventually(() => expect(supervisor.controller.store.getState().link).toBe('unreachable'));
   await expect(supervisor.controllerSetup.saveMapping({ '3-1': diesel })).rejects.toMatchObject(refusal('remapNeedsLink'));
 });
+
+test("what an offline till saves does not undo another till's remapping", async () => {
+  const [till, offline] = [await rig.addTill({ as: 'supervisor' }), await rig.addTill({ as: 'supervisor' })];
+  offline.internet.set(false);
+  await till.controllerSetup.saveMapping({ '1-1': GRADES.diesel.id });
+  await till.sync.syncNow();
+  await offline.controllerSetup.saveConnection({ ...addressOf(rig.forecourt), key: null });
+  await offline.controllerSetup.saveMapping({ '1-2': null });
+
+  offline.internet.set(true);
+  await offline.sync.syncNow();
+  expect([fuelAt(offline, '1-1'), fuelAt(offline, '1-2')]).toEqual([GRADES.diesel.id, undefined]);
+});

@@ -78,11 +78,12 @@ export class ControllerSetup {
   saveMapping(edits: MappingEdits): Promise<void> {
     return this.change(({ nozzles, controllerHost }) => {
       const { link, pumps } = this.deps.controller.store.getState();
-      const remapped = changedNozzleIds(nozzles, edits).filter(id => nozzles.some(nozzle => nozzle.id === id));
-      if (remapped.length > 0 && controllerHost !== null && link !== 'connected') throw new Refusal('controller:refusal.remapNeedsLink');
-      const busy = busyNozzleIds(pumps).find(id => remapped.includes(id));
+      const remapped = changedNozzleIds(nozzles, edits);
+      const onSale = remapped.filter(id => nozzles.some(nozzle => nozzle.id === id));
+      if (onSale.length > 0 && controllerHost !== null && link !== 'connected') throw new Refusal('controller:refusal.remapNeedsLink');
+      const busy = busyNozzleIds(pumps).find(id => onSale.includes(id));
       if (busy) throw new Refusal('controller:refusal.nozzleBusy', placeOf(busy));
-      return { nozzles: withEdits(nozzles, edits) };
+      return { nozzles: withEdits(nozzles, edits), remapped };
     });
   }
 
@@ -92,7 +93,7 @@ export class ControllerSetup {
     await db.write(tx => {
       const { controllerHost, controllerPort, controllerTls } = stationCache.requireStation();
       const current = { controllerHost, controllerPort, controllerTls, nozzles: stationCache.store.getState().nozzles, approvedBy };
-      return stationCache.changeForecourt(tx, { ...current, ...decide(current) });
+      return stationCache.changeForecourt(tx, { ...current, remapped: [], ...decide(current) });
     });
   }
 }

@@ -26,7 +26,7 @@ export const judgeReview: Judge<'review'> = (tx, { payload }, device) => {
 };
 
 export const judgeForecourtSetup: Judge<'forecourtSetup'> = async (tx, { payload, createdAt }, { stationId }) => {
-  const { nozzles, approvedBy, ...controller } = payload;
+  const { nozzles, remapped, approvedBy, ...controller } = payload;
   const grades = await tx
     .select({ id: product.id })
     .from(stationProduct)
@@ -55,8 +55,9 @@ export const judgeForecourtSetup: Judge<'forecourtSetup'> = async (tx, { payload
     approvals: [{ by: approvedBy, at: createdAt }],
     async apply() {
       const changed = only(await tx.update(station).set(controller).where(eq(station.id, stationId)).returning());
-      await tx.delete(nozzle).where(eq(nozzle.stationId, stationId));
-      if (sound.length > 0) await tx.insert(nozzle).values(sound.map(mapping => ({ ...mapping, stationId })));
+      await tx.delete(nozzle).where(and(eq(nozzle.stationId, stationId), remapped && inArray(nozzle.id, remapped)));
+      const added = sound.filter(({ id }) => remapped?.includes(id) ?? true);
+      if (added.length > 0) await tx.insert(nozzle).values(added.map(mapping => ({ ...mapping, stationId })));
       await audit(tx, { stationId, actor: approvedBy }, 'forecourt.changed', changed, { ...controller, nozzles: sound.length });
     },
   };
