@@ -7,9 +7,18 @@
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <style id="expo-reset">
-      html, body, #root { height: 100%; }
-      body { overflow: hidden; }
-      #root { display: flex; flex: 1; }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+        flex: 1;
+      }
     </style>
   </head>
   <body>
