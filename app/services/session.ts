@@ -18,7 +18,8 @@ export interface WithSession extends WithSync {
 }
 
 export function wireSession(base: WithSync): WithSession {
-  const signIn = { ...base, session: new SessionService(base), pinGuard: new PinGuard(base) };
+  const pinGuard = new PinGuard(base);
+  const signIn = { ...base, session: new SessionService({ ...base, pinGuard }), pinGuard };
   const deps = { ...signIn, operators: new OperatorService(signIn) };
   const shifts = new ShiftService(deps);
   return {

@@ -15,7 +15,11 @@ export const worded = (rule: z.ZodType, key: string): z.ZodString =>
 
 export const passwordForm = loginRequestSchema.pick({ password: true });
 
-export const signInForm = passwordForm.extend({ serverUrl: serverAddressSchema, employeeId: trimmed(loginRequestSchema.shape.employeeId) });
+export const signInForm = passwordForm.extend({
+  serverUrl: serverAddressSchema,
+  employeeId: trimmed(loginRequestSchema.shape.employeeId),
+  pin: z.string().optional(),
+});
 
 export const newPasswordForm = changePasswordSchema
   .extend({ repeated: z.string() })

@@ -30,6 +30,8 @@ export function SignInScreen({ children }: Props): ReactNode {
   const unsent = useUnsentCount();
   const signIn = useSignIn();
   const form = useZodForm(signInForm, { serverUrl: useServerUrl(), employeeId: '', password: '' });
+  const boundTo = useSession(({ device, serverUrl }) => device && serverUrl);
+  const moving = boundTo !== null && (serverAddressSchema.safeParse(form.watch('serverUrl')).data ?? boundTo) !== boundTo;
   const submit = form.handleSubmit(signIn.run);
 
   const follow = async (route: 'ForgottenPassword' | 'AcceptInvitation'): Promise<void> => {
@@ -62,6 +64,17 @@ export function SignInScreen({ children }: Props): ReactNode {
             onSubmitEditing={() => form.setFocus('employeeId')}
           />
           <LoginFields form={form} onSubmit={submit} />
+          {moving && (
+            <TextField
+              control={form.control}
+              name="pin"
+              label={t('pinToMove')}
+              secret
+              inputMode="numeric"
+              maxLength={4}
+              onSubmitEditing={submit}
+            />
+          )}
           <Notice message={signIn.error} />
           <Button large label={t('submit')} busy={signIn.busy} onPress={submit} />
         </Card>

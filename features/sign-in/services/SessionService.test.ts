@@ -3,6 +3,7 @@ import { eventually } from '@/test/eventually';
 import { nodeTill } from '@/test/rig/nodeTill';
 import { useRig } from '@/test/rig/useRig';
 import { clientOf } from '@/test/server/client';
+import { startServer } from '@/test/server/startServer';
 import { stageOf } from '../stage';
 
 const rig = useRig();
@@ -29,6 +30,26 @@ test('a wrong password, or an address without HTTPS, signs nobody in', async () 
   expect(till.internet.intercept).not.toHaveBeenCalled();
   expect(stage(till)).toBe('signIn');
   await till.kill();
+});
+
+test("a bound till says nothing to another address without an administrator's PIN", async () => {
+  const till = await rig.addTill({ scripted: true });
+  const moved = await startServer({ DATABASE_URL: rig.server.databaseUrl });
+  const contacted = new Set();
+  till.internet.intercept = (request, send) => contacted.add(request.baseURL) && send();
+  try {
+    for (const login of [LOGINS.supervisor, { ...LOGINS.admin, pin: undefined }, { ...LOGINS.admin, pin: '0000' }]) {
+      await expect(till.session.signIn({ serverUrl: moved.url, ...login })).rejects.toMatchObject({ name: 'Refusal' });
+    }
+    expect(contacted.has(moved.url)).toBe(false);
+
+    await till.signInAs('admin', moved.url);
+    await till.sync.syncNow();
+    expect(contacted.has(moved.url)).toBe(true);
+  } finally {
+    await till.kill();
+    await moved.close();
+  }
 });
 
 test('an administrator manages from an unbound device, also after a restart', async () => {

@@ -20,12 +20,15 @@ import type { Core } from '@/shared/platform/Core';
 import type { SignedIn } from '../repositories/sessionValues';
 import { serverAddressSchema } from '../serverAddress';
 import { Errand } from './Errand';
+import type { PinGuard } from './PinGuard';
 import { SessionState, type Session } from './SessionState';
 
 export interface SignInRequest {
   serverUrl: string;
   employeeId: string;
   password: string;
+  /** Only for moving a bound till to another address. */
+  pin?: string;
 }
 
 export type PasswordChange = z.infer<typeof changePasswordSchema>;
@@ -37,7 +40,9 @@ export class SessionService {
   private readonly state: SessionState;
   private readonly steppingDown: Errand;
 
-  constructor(private readonly deps: Pick<Core, 'db' | 'api' | 'secrets' | 'clock' | 'log'> & { stationCache: StationCache }) {
+  constructor(
+    private readonly deps: Pick<Core, 'db' | 'api' | 'secrets' | 'clock' | 'log'> & { stationCache: StationCache; pinGuard: PinGuard }
+  ) {
     this.state = new SessionState(deps);
     this.store = this.state.store;
     this.steppingDown = new Errand(deps, () => this.stepTokenDown());
@@ -64,13 +69,14 @@ export class SessionService {
     return device;
   }
 
-  async signIn({ serverUrl: address, employeeId, password }: SignInRequest): Promise<void> {
+  async signIn({ serverUrl: address, employeeId, password, pin }: SignInRequest): Promise<void> {
     const { api, stationCache } = this.deps;
     const { data: serverUrl } = serverAddressSchema.safeParse(address);
     if (!serverUrl) throw new Refusal('sign-in:invalid.https');
 
     const anonymous = { serverUrl, token: null, deviceKey: null };
     const body = { employeeId: employeeId.trim().toLowerCase(), password };
+    await this.checkMove(serverUrl, body.employeeId, pin);
     const { token, employee, station, mustChangePassword } = await api.request(
       { method: 'POST', path: '/auth/login', body, reply: loginReplySchema },
       anonymous
@@ -143,6 +149,16 @@ export class SessionService {
     if (!this.store.getState().passwordFresh) return;
     this.store.setState({ passwordFresh: false });
     this.steppingDown.begin();
+  }
+
+  /** A bound till gives its key and its sales to its server, and believes what that says about staff. So the new one cannot vouch for itself. */
+  private async checkMove(to: string, employeeId: string, pin: string | undefined): Promise<void> {
+    const { stationCache, pinGuard } = this.deps;
+    const { device, serverUrl } = this.store.getState();
+    if (!device || to === serverUrl) return;
+    const admin = stationCache.store.getState().employees.find(({ id, role, active }) => id === employeeId && role === 'admin' && active);
+    if (!admin || !pin) throw new Refusal('sign-in:refusal.otherServer', { address: serverUrl ?? '' });
+    await pinGuard.check(admin, pin);
   }
 
   private async stepTokenDown(): Promise<void> {
