@@ -92,8 +92,8 @@ export const ACTIONS = {
 
   /** Every till charges most of a new account's balance at the same moment. */
   async raceForAccount({ world }) {
-    const { id: customerId, cardCode } = await addCustomer(world.server);
-    await addAccount(world.server, { customerId, balance: 10_000, allowedProductIds: [goodsId('Breakdown kit')] });
+    const { id: customerId, cardCode } = await world.onServer(addCustomer(world.server));
+    await world.onServer(addAccount(world.server, { customerId, balance: 10_000, allowedProductIds: [goodsId('Breakdown kit')] }));
     const ready = [];
     for (const counter of world.counters.filter(({ till, dead }) => !dead && !inCart(till) && !till.operators.store.getState().locked)) {
       if (!(await counter.till.lookups.customer(cardCode))) continue;

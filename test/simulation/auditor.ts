@@ -45,7 +45,7 @@ async function* balances({ query, tills }) {
     for (const { id, balance, entries } of await query(`select id, ${column} as balance, (${ledger}) as entries from ${table}`)) {
       if (balance !== Number(entries)) yield `${id} has ${balance} and its ledger adds up to ${entries}`;
       for (const till of tills) {
-        const cached = JSON.parse(till.get(`SELECT doc FROM ${table} WHERE id = ?`, id).doc)[field];
+        const cached = JSON.parse(till.get(`SELECT doc FROM ${table} WHERE id = ?`, id)?.doc ?? '{}')[field];
         const own = sum(till.all('SELECT amount FROM own_spending WHERE subject_id = ?', id), row => row.amount);
         if (cached + own !== balance) yield `${id} has ${balance} and a till says ${cached + own}`;
       }

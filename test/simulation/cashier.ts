@@ -29,10 +29,11 @@ export function cashierAt(world, counter) {
       }
     },
 
-    /** False when the fill's driver has gone to another till. */
+    /** False when the fill's driver has gone to another till, and that till still has the fill. */
     serves(sale) {
       const id = sale.fueling?.authorizationId ?? sale.id;
-      if (!world.driverAt.has(id)) world.driverAt.set(id, counter);
+      const stillThere = world.driverAt.get(id)?.till.disk.db.get('SELECT 1 FROM nozzle_run WHERE id = ?', id);
+      if (!stillThere) world.driverAt.set(id, counter);
       return world.driverAt.get(id) === counter;
     },
 

@@ -42,6 +42,14 @@ export async function startWorld(template: string) {
     /** The pump's own number for an authorization, where the cashier saw it armed. */
     transactionNos: new Map<string, number>(),
 
+    /** Time stands still while the server works, however slow the machine is. */
+    onServer<Result>(work: Promise<Result>): Promise<Result> {
+      requests.add(work);
+      return work.finally(() => {
+        activity += 1;
+        requests.delete(work);
+      });
+    },
     /** Waits until nothing is on its way. */
     async quiet() {
       for (let turns = 0, last = activity; turns < QUIET_TURNS; last = activity) {
@@ -110,20 +118,13 @@ export async function startWorld(template: string) {
     };
     till.internet.intercept = async (request, send) => {
       const saleId = request.method === 'put' && /^\/holds\/(.+)/.exec(request.url)?.[1];
-      const answer = (counter.mishaps.shift() ?? (plain => plain()))(send);
-      requests.add(answer);
-      try {
-        const response = await answer;
-        if (counter.losePushReply && request.url === '/sync/outbox') {
-          counter.losePushReply = false;
-          throw new Error('The connection was reset');
-        }
-        if (saleId && response.status === 200 && response.data.includes(saleId)) counter.lastHold = saleId;
-        return response;
-      } finally {
-        activity += 1;
-        requests.delete(answer);
+      const response = await world.onServer((counter.mishaps.shift() ?? (plain => plain()))(send));
+      if (counter.losePushReply && request.url === '/sync/outbox') {
+        counter.losePushReply = false;
+        throw new Error('The connection was reset');
       }
+      if (saleId && response.status === 200 && response.data.includes(saleId)) counter.lastHold = saleId;
+      return response;
     };
     world.counters.push(counter);
   }
