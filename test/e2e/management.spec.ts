@@ -91,6 +91,37 @@ test('management: two administrators edit one product, and neither loses their w
   ).toEqual([{ minimum_age: 16, tax_rate: 9000 }]);
 });
 
+test('management: the keyboard gets from a long list into a record, and back to its row', async ({ freshTill: office, page }) => {
+  const manage = managementScreens(office);
+  await manage.signInUnbound();
+  await manage.button('Shop products').press('Enter');
+  await manage.button(/^Banana/).press('Enter');
+  await expect(manage.priceCard('Banana')).toBeVisible();
+  for (const key of ['Tab', 'Tab', 'Enter']) await page.keyboard.press(key);
+  await expect(manage.field('New price')).toBeFocused();
+  await page.keyboard.type('0,65');
+  await manage.button('Change price now').press('Enter');
+  await expect(manage.button('Change price')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(manage.button(/^Banana.*0\.65/)).toBeFocused();
+});
+
+test('management: an office browser that is left alone asks for the password, and keeps what was typed', async ({
+  freshTill: office,
+  page,
+}) => {
+  const manage = managementScreens(office);
+  await page.clock.install();
+  await manage.signInUnbound();
+  await manage.button('Station details').click();
+  await manage.fill({ 'Station name': 'Quay Road' });
+  await page.clock.fastForward('05:01');
+  await manage.fill({ Password: LOGINS.admin.password });
+  await expect(manage.field('Station name')).toBeHidden();
+  await manage.button('Continue').click();
+  await expect(manage.field('Station name')).toHaveValue('Quay Road');
+});
+
 test('management: a half-filled form outlasts the lock, and the same till sells the result @phone', async ({ freshTill: till }) => {
   const manage = managementScreens(till);
   const confirmPassword = async () => {

@@ -1,20 +1,12 @@
 import { appendFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { test as base, expect } from './fixtures';
+import { expect } from './fixtures';
 import { controllerSettings } from './screens/controller';
 import { managementScreens } from './screens/management';
 import { office } from './screens/office';
 import { syncTab } from './screens/sync';
-import { installRelease } from './support/release';
+import { test } from './support/release';
 
-const test = base.extend({
-  async release({ server }, use) {
-    const release = await installRelease(server.databaseUrl);
-    await use(release);
-    await release.remove();
-  },
-  baseURL: ({ release }, use) => use(release.url),
-});
 test.use({ serviceWorkers: 'allow' });
 
 const untilKeptOffline = page => page.waitForFunction(() => navigator.serviceWorker.controller !== null);

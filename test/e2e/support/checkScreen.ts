@@ -31,7 +31,7 @@ function clippedTexts() {
 }
 
 /** Resolves once nothing has moved or faded for a few frames, or soon anyway on a screen with a spinner. */
-function atRest(page: Page) {
+export function atRest(page: Page) {
   return page.evaluate(async () => {
     let still = 0;
     const observer = new MutationObserver(() => (still = 0));
@@ -42,7 +42,7 @@ function atRest(page: Page) {
   });
 }
 
-async function expectNoAxeViolation(page: Page, name: string) {
+export async function expectNoAxeViolation(page: Page, name: string) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const found = violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.failureSummary} ${node.html.slice(0, 160)}`));
   expect.soft(found, `Axe violations on ${name}`).toEqual([]);

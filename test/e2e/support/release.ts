@@ -7,10 +7,11 @@ import { join } from 'node:path';
 import { listen } from '../../../dev/forecourt/listen';
 import { buildPrograms } from '../../../scripts/buildPrograms';
 import { eventually } from '../../eventually';
+import { test as base } from '../fixtures';
 import { WEB_DIR } from './webBuild';
 
 /** What `npm run build` makes, in a folder far from the sources, dev/ and test/, with no package but argon2. */
-export async function installRelease(databaseUrl: string) {
+async function installRelease(databaseUrl: string) {
   const directory = await mkdtemp(join(tmpdir(), 'pumpside-release-'));
   await buildPrograms(join(directory, 'dist'));
   await cp(WEB_DIR, join(directory, 'dist/web'), { recursive: true });
@@ -45,3 +46,13 @@ export async function installRelease(databaseUrl: string) {
   await release.start();
   return release;
 }
+
+/** The usual fixtures, with the page served by the release. */
+export const test = base.extend({
+  async release({ server }, use) {
+    const release = await installRelease(server.databaseUrl);
+    await use(release);
+    await release.remove();
+  },
+  baseURL: ({ release }, use) => use(release.url),
+});
