@@ -45,7 +45,7 @@ export function AmountEntry({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { compact } = useLayout();
+  const { short, compact } = useLayout();
   const keyed = useRef<string | null>(null);
   const places = unit === 'count' ? 0 : 2;
   // Dropping an odd key would turn 1,234 or -5 into another amount, so such text is kept, shown as typed, and refused.
@@ -69,7 +69,7 @@ export function AmountEntry({
           role="status"
           aria-label={label}
           accessibilityValue={{ text: value }}
-          variant={compact ? 'figure' : 'display'}
+          variant={compact || short ? 'figure' : 'display'}
           align="center"
           muted={value === ''}
           tone={figure === null ? 'danger' : undefined}

@@ -6,7 +6,7 @@ import { Column } from './Stack';
 /** Puts content over a keypad, or beside it when the window is too short for both. */
 export function BesideKeypad({ keypad, action, children }: { keypad: ReactNode; action?: ReactNode; children: ReactNode }): ReactNode {
   const { short, compact } = useLayout();
-  const gap = compact ? 'xs' : 'sm';
+  const gap = compact || short ? 'xs' : 'sm';
   return (
     <Column gap={short ? 'md' : gap} style={short && styles.sideBySide}>
       <Column gap={gap} justify="center" style={short && styles.content}>

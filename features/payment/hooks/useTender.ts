@@ -74,7 +74,8 @@ export function useTender(sale: Sale): TenderForm {
       else if (figure === null) throw new Refusal('payment:refusal.notANumber');
       else if (method === 'points') await cart.change({ type: 'pointsRequested', points: Math.min(figure, pointsCap) });
       else await payment.pay(sale.id, due, tender(cents(figure)));
-      setChoice(START);
+      // A quick cashier has already chosen how the rest is paid.
+      setChoice(now => (now.method === method ? START : now));
     },
   };
 }

@@ -128,6 +128,16 @@ test("a refund's figures add up when a part has gone back to the account", async
   for (const figure of ['50.00', '−17.99', '−10.00', '€22.01']) expect(await see(figure)).toBeOnTheScreen();
 });
 
+test('a card chosen while the part before is still being taken does not turn back into cash', async () => {
+  await phone.open();
+  for (const name of [/^Coffee/, 'Pay €2.50', '1']) await tap(name);
+  const card = screen.getByRole('radio', { name: 'Card' });
+  fireEvent.press(screen.getByRole('button', { name: 'Take €1.00' }));
+  fireEvent.press(card);
+  await see('Left to pay');
+  expect(await screen.findByRole('button', { name: 'Charge card', busy: false })).toBeEnabled();
+});
+
 test('with the controller unreachable the pumps say so, and goods still sell', async () => {
   const { controller: pumps } = await phone.open();
   pumps.setLink('unreachable');
