@@ -40,7 +40,6 @@ const WITHIN = {
 };
 
 test('release: no screen has an axe violation', async ({ freshTill: till, page, server, pumps }) => {
-  test.slow();
   const { press, fill, button, choosePin } = office(page);
   const [loyalty, manage, sales, shift] = [loyaltyScreens(till), managementScreens(till), salesTab(page), shiftScreens(page)];
   const visited = [];

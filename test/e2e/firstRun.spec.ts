@@ -16,7 +16,6 @@ test('management: from an empty database to a synced fleet sale by an invited ca
   station,
   mailbox,
 }) => {
-  test.slow();
   const { server, forecourt } = station;
   const { press, fill, redeem, choosePin } = office(page);
   const [management, controller, loyalty, sales] = [

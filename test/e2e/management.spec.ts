@@ -190,7 +190,6 @@ test('management: an import is previewed, corrected and run, and a second one ad
 });
 
 test('management: a rule, coupons, a fleet customer and their statement', async ({ freshTill: office, page, mailbox }) => {
-  test.slow();
   const manage = managementScreens(office);
   await manage.signInUnbound();
 

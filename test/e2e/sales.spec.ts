@@ -38,7 +38,6 @@ test('a refund is collected later, voided fuel is paid again, and a card refund 
   page,
   pumps,
 }) => {
-  test.slow();
   const [sales, shift] = [salesTab(page), shiftScreens(page)];
   await till.setUp({ as: 'supervisor' });
   await sales.showList();

@@ -122,7 +122,6 @@ test('session: a first password must be replaced', async ({ freshTill: till, pag
 });
 
 test('session: from Sign-in through the device settings to signing out', async ({ freshTill: till, page }) => {
-  test.slow();
   await page.goto('/');
   await till.signIn({ ...LOGINS.admin, password: 'not the password' });
   await expect(page.getByRole('alert')).toContainText('password is wrong');

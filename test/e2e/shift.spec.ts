@@ -72,7 +72,6 @@ const Z_REPORT = {
 };
 
 test('shift: a whole day adds up on the Z-report and on the server', async ({ till, page, pumps, server }) => {
-  test.slow();
   const [loyalty, sales, shift] = [loyaltyScreens(till), salesTab(page), shiftScreens(page)];
 
   await test.step('a prepay of 50.00 takes 35.98', async () => {

@@ -29,8 +29,9 @@ export async function startServer(env: Record<string, string> = {}, logStream?: 
     async close() {
       app.server.closeAllConnections();
       await app.close();
-      // A handler goes on after its connection is cut, and still needs the database.
-      await eventually(() => assert.equal(working.size, 0, 'The server is still working on a request.'));
+      // A request goes on after its connection is cut: first in the query that identifies its caller, and then in its handler.
+      const isIdle = () => db.$client.idleCount === db.$client.totalCount && working.size === 0;
+      await eventually(() => assert(isIdle(), 'The server is still working on a request.'));
       await db.$client.end();
       if (!env.DATABASE_URL) await dropDatabase(name);
     },

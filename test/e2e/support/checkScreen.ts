@@ -1,6 +1,6 @@
 import { join } from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
 import { SIZES } from './chromium';
 
 /** Runs in the page. Text is clipped if a box cuts it off with neither an ellipsis nor a way to scroll to it. */
@@ -43,7 +43,9 @@ export function atRest(page: Page) {
 }
 
 export async function expectNoAxeViolation(page: Page, name: string) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  // Loading axe, and describing all that passes, each take longer than the check itself.
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const violations = await page.evaluate(async () => (await window.axe.run({ resultTypes: ['violations'] })).violations);
   const found = violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.failureSummary} ${node.html.slice(0, 160)}`));
   expect.soft(found, `Axe violations on ${name}`).toEqual([]);
 }
