@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { startTransition, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { StopAllButton } from '@/features/forecourt/screens/StopAllButton';
@@ -49,6 +49,16 @@ function hearTap(event: GestureResponderEvent): false {
   return false;
 }
 
+/** A deferred value would start its render before that frame, and delay it. */
+function useFirstFrameDrawn(): boolean {
+  const [drawn, setDrawn] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => startTransition(() => setDrawn(true)));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return drawn;
+}
+
 /** The screens, and over them the lock. It is a cover: everything beneath stays mounted, so unlocking costs one frame. */
 export function Shell(): ReactNode {
   const stage = useSession(stageOf);
@@ -59,7 +69,7 @@ export function Shell(): ReactNode {
   const bar = useTopBar({ withOperator: stage === 'till' || stage === 'office' });
   const coverBar = useTopBar({ withOperator: false });
   // After a restart the PIN pad is drawn first, and the screens beneath while the PIN is being typed.
-  const started = useDeferredValue(true, !covered);
+  const started = useFirstFrameDrawn() || !covered;
 
   return (
     <View style={styles.fill} onTouchStart={noteTouch} onStartShouldSetResponderCapture={hearTap}>
