@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -11,7 +10,7 @@ import { startForecourt } from '@/dev/forecourt/startForecourt';
 import { sqliteDisk } from '../doubles/nodeSqlite';
 import { secretsIn } from '../doubles/secretsIn';
 import { nodeTill } from '../rig/nodeTill';
-import { startServer } from '../server/startServer';
+import { startServer, testDatabaseName } from '../server/startServer';
 
 const VERSIONS = readdirSync(__dirname).filter(name => /^\d/.test(name));
 const cleanUps = [];
@@ -22,7 +21,7 @@ afterEach(async () => {
 /** Today's three programs, on a copy of what an earlier version stored. */
 async function reopen(version) {
   const folder = mkdtempSync(join(tmpdir(), 'pumpside-format-'));
-  const name = `pumpside_test_${randomUUID().slice(0, 8)}`;
+  const name = testDatabaseName();
   cleanUps.push(
     () => rmSync(folder, { recursive: true }),
     () => dropDatabase(name)
