@@ -28,6 +28,7 @@ async function tidy(world, counter, attempt) {
   const tiles = Object.values(till.pumpBoard.store.getState().tiles);
   for (const { pumpNo, status } of tiles) if (status === 'error') await attempt(cashier.release(pumpNo));
   for (const sale of till.saleBook.open) await attempt(advance(till, cashier, sale));
+  await attempt(till.sync.syncNow());
   for (let tries = 0; tries < 5 && till.outbox.store.getState().pending > 0; tries += 1) await attempt(till.sync.syncNow());
   for (const { item, state } of await till.outboxReview.unsent(50))
     if (state === 'failed') await attempt(till.outboxReview.acceptLoss(item.id, ''));
@@ -36,6 +37,7 @@ async function tidy(world, counter, attempt) {
   const { link, pumps } = till.controller.store.getState();
   return (
     link === 'connected' &&
+    !till.operators.store.getState().locked &&
     pending + failed + till.saleBook.open.length === 0 &&
     Object.values(pumps).every(({ fill, deliveries }) => !fill && deliveries.length === 0)
   );
