@@ -4,11 +4,11 @@ import type { SqlConnection, SqlValue } from '@/shared/database/Database';
 const KEPT_STATEMENTS = 200;
 
 /**
- * With a write-ahead log a durable commit is one flush to disk. A browser has no memory to share between connections, so there
- * the log needs the exclusive lock. A start reads the log through, so it is kept short. The cache holds the catalogue's indexes.
+ * The till's connection is the only one, so it keeps its lock and its journal file between commits. A write-ahead log would
+ * write a full pull twice and be read through at every start. The cache holds the catalogue's indexes.
  */
-const FILE_SETTINGS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA page_size = 8192; PRAGMA journal_mode = WAL;
-  PRAGMA wal_autocheckpoint = 256; PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY`;
+const FILE_SETTINGS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA page_size = 16384; PRAGMA journal_mode = PERSIST;
+  PRAGMA journal_size_limit = 16777216; PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY`;
 
 /** Finalizing repeats the error of the statement's last run, which its caller has already had. */
 const discard = (statement: SQLiteStatement | undefined): void => void statement?.finalizeAsync().catch(() => undefined);

@@ -10,29 +10,29 @@ export type CacheRecords = Partial<Pick<CataloguePage, Kind>>;
 
 interface Layout<Doc> {
   table: string;
-  /** The columns that queries look at. The whole record is kept beside them as `doc`. */
-  columns: Record<string, (doc: Doc) => string | number | boolean | null>;
+  /** The columns that queries look at, each with its field. The whole record is kept beside them as `doc`. */
+  columns: Record<string, keyof Doc & string>;
+  /** Columns that are no field of the record. */
+  derived?: Record<string, (doc: Doc) => string | null>;
 }
 
 const LAYOUTS: { [K in Kind]: Layout<CataloguePage[K][number]> } = {
-  employees: { table: 'employee', columns: { id: doc => doc.id } },
-  nozzles: { table: 'nozzle', columns: { id: doc => doc.id } },
-  discountRules: { table: 'discount_rule', columns: { id: doc => doc.id, active: doc => doc.active } },
+  employees: { table: 'employee', columns: { id: 'id' } },
+  nozzles: { table: 'nozzle', columns: { id: 'id' } },
+  discountRules: { table: 'discount_rule', columns: { id: 'id', active: 'active' } },
   products: {
     table: 'product',
-    columns: {
-      id: doc => doc.id,
-      kind: doc => doc.kind,
-      active: doc => doc.active,
+    columns: { id: 'id', kind: 'kind', active: 'active' },
+    derived: {
       barcode_key: doc => doc.barcode && barcodeKey(doc.barcode),
       search_key: doc => searchKey(`${doc.name} ${doc.barcode ?? ''}`),
     },
   },
-  coupons: { table: 'coupon', columns: { id: doc => doc.code, customer_id: doc => doc.customerId } },
-  accounts: { table: 'account', columns: { id: doc => doc.id, customer_id: doc => doc.customerId, revision: doc => doc.revision } },
+  coupons: { table: 'coupon', columns: { id: 'code', customer_id: 'customerId' } },
+  accounts: { table: 'account', columns: { id: 'id', customer_id: 'customerId', revision: 'revision' } },
   customers: {
     table: 'customer',
-    columns: { id: doc => doc.id, card_code: doc => doc.cardCode, phone: doc => doc.phone, revision: doc => doc.revision },
+    columns: { id: 'id', card_code: 'cardCode', phone: 'phone', revision: 'revision' },
   },
 };
 const KINDS = Object.keys(LAYOUTS) as Kind[];
@@ -40,18 +40,23 @@ const PAGED = KINDS.filter(kind => kind !== 'employees' && kind !== 'nozzles');
 
 async function upsert<K extends Kind>(tx: Transaction, kind: K, docs: readonly CataloguePage[K][number][]): Promise<void> {
   if (docs.length === 0) return;
-  const { table, columns } = LAYOUTS[kind];
-  const readers = Object.values(columns);
-  const names = [...Object.keys(columns), 'doc'];
+  const { table, columns, derived = {} } = LAYOUTS[kind];
+  const extras = Object.keys(derived);
+  const names = [...Object.keys(columns), ...extras, 'doc'];
+  // Derived columns travel as extra fields, which SQLite takes out again.
+  const withExtras = (doc: (typeof docs)[number]): object =>
+    Object.entries(derived).reduce((row, [name, derive]) => Object.assign(row, { [name]: derive(doc) }), { ...doc });
+  const values = [...Object.values(columns), ...extras].map(field => `value ->> '$.${field}'`);
+  const record = extras.length > 0 ? `json_remove(value, ${extras.map(name => `'$.${name}'`).join()})` : 'value';
   // A slow page can arrive after a lookup that saw later ledger entries.
   const unlessOlder = 'revision' in columns ? 'WHERE stale OR excluded.revision >= revision' : '';
   await tx.run(
-    `INSERT INTO ${table} (${names.join()}, stale) SELECT ${names.map((_, index) => `value ->> ${index}`).join()}, 0 FROM json_each(?) WHERE true
+    `INSERT INTO ${table} (${names.join()}, stale) SELECT ${values.join()}, ${record}, 0 FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET ${names
        .slice(1)
        .map(name => `${name} = excluded.${name}`)
        .join()}, stale = 0 ${unlessOlder}`,
-    JSON.stringify(docs.map(doc => [...readers.map(read => read(doc)), doc]))
+    JSON.stringify(extras.length > 0 ? docs.map(withExtras) : docs)
   );
 }
 
