@@ -10,15 +10,11 @@ import { createTill } from '@/app/services/createTill';
 void preventAutoHideAsync();
 
 // The till starts here and not in a component, so it outlives any screen and an Android activity that is recreated.
-const claiming = claimTill();
-const starting = claiming.then(openPlatform).then(createTill);
+const starting = claimTill().then(openPlatform).then(createTill);
 // App explains a failed start once it has loaded.
 starting.catch(() => undefined);
 
 // In a browser the screens are a file of their own, which loads while SQLite's worker starts.
-const App = lazy(async () => {
-  await claiming.catch(() => undefined);
-  return { default: (await import('./App')).App };
-});
+const App = lazy(async () => ({ default: (await import('./App')).App }));
 
 registerRootComponent(() => createElement(App, { starting }));

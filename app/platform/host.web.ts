@@ -19,7 +19,7 @@ export async function claimTill(): Promise<void> {
       .request('pumpside-till', { signal: AbortSignal.timeout(HANDOVER_MS) }, () => new Promise(() => resolve()))
       .catch((error: Error) => reject(error.name === 'TimeoutError' ? new CannotStart('openElsewhere') : error));
   });
-  await keepOfflineCopy();
+  keepOfflineCopy();
 }
 
 /** A page cannot learn its subnet without asking an outside service. */

@@ -1,19 +1,11 @@
 /**
- * Keeps the web till's files in the browser. A new version waits until the till next starts, and is taken before the database
- * opens, so nothing ever reloads a running till. Call it only in the tab that holds the till.
+ * Keeps the web till's files in the browser. A new version is never told to skip its wait, so the browser takes it only once the
+ * till has been closed, and a running till keeps every file that it may still load.
  */
-export async function keepOfflineCopy(): Promise<void> {
+export function keepOfflineCopy(): void {
   if (__DEV__ || !('serviceWorker' in navigator)) return;
-  const { serviceWorker, storage } = navigator;
-  const waiting = (await serviceWorker.getRegistration())?.waiting;
-  if (waiting) {
-    await new Promise(() => {
-      waiting.addEventListener('statechange', () => location.reload());
-      waiting.postMessage({ type: 'SKIP_WAITING' });
-    });
-  }
   // With the server down this fails, and the copy already kept stays in use.
-  serviceWorker.register('/sw.js').catch(() => undefined);
+  navigator.serviceWorker.register('/sw.js').catch(() => undefined);
   // Otherwise a browser that is short of space may delete unsent sales.
-  void storage.persist();
+  void navigator.storage.persist();
 }

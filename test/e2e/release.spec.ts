@@ -68,7 +68,7 @@ test('release: the till restarts with the server down, and sells', async ({ rele
   await expect.poll(() => server.query('select total from sale order by total')).toEqual([{ total: 250 }, { total: 2000 }]);
 });
 
-test('release: a new version waits through a sale, and is taken at the next start', async ({ release, till, page }) => {
+test('release: a new version waits through a sale, and is taken once the till has been closed', async ({ release, till, page }) => {
   const isWaiting = () => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null);
   await untilKeptOffline(page);
   await till.addGoods('Coffee');
@@ -79,6 +79,10 @@ test('release: a new version waits through a sale, and is taken at the next star
 
   await till.payCash();
   expect(await page.evaluate(() => performance.timeOrigin)).toBe(started);
-  await till.restart();
+  await page.goto('about:blank');
+  const newest = page.context().serviceWorkers().at(-1);
+  await expect.poll(() => newest.evaluate(() => self.registration.waiting === null)).toBe(true);
+  await page.goto('/');
+  await till.unlock();
   expect(await isWaiting()).toBe(false);
 });
