@@ -12,13 +12,14 @@ interface Answer {
 
 /** Only the latest code counts, so a slow lookup never replaces a later customer. */
 export function useIdentify(): Answer & { find(code: string): Promise<void>; reset(): void } {
-  const { lookups } = useServices();
+  const { lookups, api } = useServices();
   const [answer, setAnswer] = useState<Answer>({});
   const latest = useRef(0);
 
   async function find(code: string): Promise<void> {
     const turn = ++latest.current;
-    setAnswer(({ card }) => ({ card: card ?? undefined, busy: true }));
+    // The cache answers within a frame, and drawing a spinner first would cost that frame.
+    if (api.connection.getState().online) setAnswer(({ card }) => ({ card: card ?? undefined, busy: true }));
     const found = await lookups.customer(code).then(
       card => ({ card }),
       (error: unknown) => ({ error: errorText(error) })
