@@ -12,14 +12,13 @@ interface Answer {
 
 /** Only the latest code counts, so a slow lookup never replaces a later customer. */
 export function useIdentify(): Answer & { find(code: string): Promise<void>; reset(): void } {
-  const { lookups, api } = useServices();
+  const { lookups } = useServices();
   const [answer, setAnswer] = useState<Answer>({});
   const latest = useRef(0);
 
   async function find(code: string): Promise<void> {
     const turn = ++latest.current;
-    // The cache answers within a frame, and drawing a spinner first would cost that frame.
-    if (api.connection.getState().online) setAnswer(({ card }) => ({ card: card ?? undefined, busy: true }));
+    setAnswer(({ card }) => ({ card: card ?? undefined, busy: true }));
     const found = await lookups.customer(code).then(
       card => ({ card }),
       (error: unknown) => ({ error: errorText(error) })

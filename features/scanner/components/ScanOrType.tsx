@@ -34,17 +34,13 @@ export function ScanOrType({ label, submitLabel, onCode, busy, cameraOff, childr
   const shown = useIsFocused();
   const inFront = useInFront();
   const [hasCamera, setHasCamera] = useState(true);
-  const [codesAnswered, setCodesAnswered] = useState(0);
   const { control, handleSubmit, reset, setFocus } = useZodForm(formSchema, { code: '' });
   // On a touch screen, focusing the field would put a keyboard over the camera.
   useEffect(() => {
     if (!busy && !cameraOff && Platform.OS === 'web' && !matchMedia('(pointer: coarse)').matches) setFocus('code');
-  }, [busy, codesAnswered, cameraOff, setFocus]);
+  }, [busy, cameraOff, setFocus]);
 
-  const submit = handleSubmit(async ({ code }) => {
-    await onCode(code);
-    setCodesAnswered(count => count + 1);
-  });
+  const submit = handleSubmit(({ code }) => void onCode(code));
 
   const scanned = useStableCallback((code: string) => {
     if (!inFront()) return;

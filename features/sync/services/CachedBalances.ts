@@ -62,10 +62,8 @@ export class CachedBalances {
 
   private async cardOf(reader: Reader, customer: Customer | null): Promise<CustomerCard | null> {
     if (!customer) return null;
-    const [own, accounts] = await Promise.all([
-      OwnSpendingRepository.of(reader, 'customer', customer.id),
-      CacheRepository.accountsOf(reader, customer.id),
-    ]);
+    const own = await OwnSpendingRepository.of(reader, 'customer', customer.id);
+    const accounts = await CacheRepository.accountsOf(reader, customer.id);
     return {
       customer: { ...customer, pointsBalance: customer.pointsBalance + own.amount },
       accounts: await Promise.all(accounts.map(account => this.currentAccount(reader, account))),
